@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+/** tab is 'map', 'keypad' or 'points'; without it the site opens on its overview. */
+export function getSiteHref(slug, tab = '') {
+  return `/site/${slug}/${tab}`;
+}
+
+export function getPointHref(slug, code) {
+  return `/point/${slug}/${code}`;
+}
+
+export function getTourHref(slug, tourId) {
+  return `/tour/${slug}/${encodeURIComponent(tourId)}`;
+}
+
+/** A route that a link opened has no history, so it goes to the site list. */
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}

@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of every control: a role, and feedback while pressed or disabled. */
+export function Touchable({ role = 'button', disabled = false, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7, transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.4 },
+});
