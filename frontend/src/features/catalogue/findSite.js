@@ -1,0 +1,3 @@
+export function findSite(catalogueState, slug) {
+  return catalogueState.sites.find((site) => site.slug === slug);
+}

@@ -1,0 +1,89 @@
+const WRITE_METHODS = [
+  'writeText',
+  'append',
+  'move',
+  'remove',
+  'downloadSegment',
+  'setItem',
+  'multiSet',
+  'removeItem',
+  'multiRemove',
+];
+
+const suspendForever = () => new Promise(() => {});
+
+function mapMethods(target, wrapMethod) {
+  return Object.fromEntries(Object.entries(target).map(([name, method]) => [name, wrapMethod(name, method)]));
+}
+
+/**
+ * Wraps a device's adapters for one process. Once the process is killed, none of its calls reaches the device
+ * or returns, and it receives no event.
+ */
+export function createKillSwitch({ adapters }) {
+  const { fileStorage, network, appState } = adapters;
+  const cleanups = [];
+  let remainingWriteCount = Infinity;
+  let isKilled = false;
+
+  function kill() {
+    isKilled = true;
+    for (const cleanup of cleanups) cleanup();
+  }
+
+  // Neither write is atomic on a phone, so a kill leaves the first half of the bytes.
+  async function writeFirstHalf(name, [first, second]) {
+    if (name === 'writeText') await fileStorage.writeText(first, second.slice(0, second.length / 2));
+    if (name === 'append') {
+      const text = await fileStorage.readText(first);
+      await fileStorage.writeText(first, text.slice(0, text.length / 2));
+      await fileStorage.append(first, second);
+    }
+  }
+
+  function guardMethod(name, method) {
+    return async (...args) => {
+      if (isKilled) return suspendForever();
+      if (WRITE_METHODS.includes(name) && remainingWriteCount-- === 0) {
+        await writeFirstHalf(name, args);
+        kill();
+        return suspendForever();
+      }
+      const [result] = await Promise.allSettled([method(...args)]);
+      if (isKilled) return suspendForever();
+      if (result.status === 'rejected') throw result.reason;
+      return result.value;
+    };
+  }
+
+  function trackSubscription(subscribe) {
+    return (listener) => {
+      const unsubscribe = subscribe(listener);
+      cleanups.push(unsubscribe);
+      return unsubscribe;
+    };
+  }
+
+  function downloadSegment(request) {
+    const controller = new AbortController();
+    request.signal.addEventListener('abort', () => controller.abort());
+    cleanups.push(() => controller.abort());
+    return fileStorage.downloadSegment({ ...request, signal: controller.signal });
+  }
+
+  return {
+    adapters: {
+      ...adapters,
+      fileStorage: mapMethods({ ...fileStorage, downloadSegment }, guardMethod),
+      keyValueStorage: mapMethods(adapters.keyValueStorage, guardMethod),
+      network: { ...mapMethods(network, guardMethod), subscribe: trackSubscription(network.subscribe) },
+      appState: { ...appState, subscribe: trackSubscription(appState.subscribe) },
+    },
+    kill,
+    isKilled: () => isKilled,
+    /** Lets writeCount more writes, renames and deletes finish, and kills the process during the next. */
+    killAfterWrites(writeCount) {
+      remainingWriteCount = writeCount;
+    },
+  };
+}
