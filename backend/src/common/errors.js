@@ -1,0 +1,21 @@
+/** An error that the editor can fix. The command line prints its message without a stack trace. */
+export class InputError extends Error {}
+
+function formatProblem({ file, row, column, message }) {
+  const location = [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
+  return `${location}: ${message}`;
+}
+
+function compareProblems(first, second) {
+  return first.file.localeCompare(second.file, 'en') || (first.row ?? 0) - (second.row ?? 0);
+}
+
+/** Holds every problem of a source directory, each as { file, row, column, message }. */
+export class InvalidContentError extends InputError {
+  constructor(problems) {
+    const sortedProblems = problems.toSorted(compareProblems);
+    const summary = `Found ${problems.length} ${problems.length === 1 ? 'problem' : 'problems'}. Nothing was published.`;
+    super([...sortedProblems.map(formatProblem), '', summary].join('\n'));
+    this.problems = sortedProblems;
+  }
+}

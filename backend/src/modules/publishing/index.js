@@ -1,0 +1,3 @@
+export { prune } from './prune.js';
+export { publish } from './publish.js';
+export { validate } from './validate.js';

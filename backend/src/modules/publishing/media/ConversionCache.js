@@ -1,0 +1,52 @@
+import { hashFile } from '../../../common/hashing.js';
+
+// Increase this when a converter's output changes, so that every file is converted again.
+const CACHE_VERSION = 1;
+
+/**
+ * Remembers each source file's hash by its fingerprint, and each conversion by the source's hash. An untouched file is
+ * therefore not read, and a copied or renamed one is read but not converted.
+ */
+export class ConversionCache {
+  constructor(savedCache) {
+    const { sources = {}, conversions = {} } = savedCache?.version === CACHE_VERSION ? savedCache : {};
+    this.sourcesByPath = new Map(Object.entries(sources));
+    this.conversionsByKey = new Map(Object.entries(conversions));
+    this.hasChanges = false;
+  }
+
+  async hashSource({ file }) {
+    if (this.#findSourceHash(file)) return;
+    this.sourcesByPath.set(file.relativePath, {
+      fingerprint: file.fingerprint,
+      md5: await hashFile(file.absolutePath),
+    });
+    this.hasChanges = true;
+  }
+
+  findConversion(asset) {
+    return this.conversionsByKey.get(this.#getConversionKey(asset));
+  }
+
+  addConversion(asset) {
+    this.conversionsByKey.set(this.#getConversionKey(asset), asset.conversion);
+    this.hasChanges = true;
+  }
+
+  toJSON() {
+    return {
+      version: CACHE_VERSION,
+      sources: Object.fromEntries(this.sourcesByPath),
+      conversions: Object.fromEntries(this.conversionsByKey),
+    };
+  }
+
+  #findSourceHash({ relativePath, fingerprint }) {
+    const source = this.sourcesByPath.get(relativePath);
+    return source?.fingerprint === fingerprint ? source.md5 : undefined;
+  }
+
+  #getConversionKey({ converterName, file }) {
+    return `${converterName}:${this.#findSourceHash(file)}.${file.extension}`;
+  }
+}

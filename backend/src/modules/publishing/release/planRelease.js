@@ -1,0 +1,30 @@
+import { getManifestPath, LANGUAGES } from '@meandros/protocol';
+import { InvalidContentError } from '../../../common/errors.js';
+import { findCatalogueSizeProblems } from '../catalogueSize.js';
+import { addContentVersion, buildCatalogue } from './versions.js';
+
+function planSiteRelease(sitePackage, { output, previousCatalogue, now }) {
+  const { slug } = sitePackage.site;
+  const previousSite = previousCatalogue?.sites.find((site) => site.slug === slug);
+  const manifestSites = LANGUAGES.map((language) => output.readJson(getManifestPath(slug, language))?.site);
+  return {
+    ...sitePackage,
+    previousSite,
+    site: addContentVersion(sitePackage.site, [previousSite, ...manifestSites].filter(Boolean), now),
+    newFiles: sitePackage.files.filter((file) => !output.isPublished(slug, file)),
+  };
+}
+
+/** Compares the packages with the output directory, and gives versions to them and to the catalogue. Writes nothing. */
+export function planRelease({ attribution, packages }, { output, previousCatalogue, now }) {
+  const siteReleases = packages.map((sitePackage) => planSiteRelease(sitePackage, { output, previousCatalogue, now }));
+  const catalogue = buildCatalogue(
+    { attribution, sites: siteReleases.map(({ site }) => site) },
+    previousCatalogue,
+    now,
+  );
+
+  const problems = findCatalogueSizeProblems(catalogue);
+  if (problems.length > 0) throw new InvalidContentError(problems);
+  return { catalogue, previousCatalogue, siteReleases };
+}
