@@ -146,6 +146,6 @@ export function createDownloads(dependencies) {
     cancel,
     remove,
     loadInstalledFileKeys,
-    measureDownload: (slug) => installer.measureTransfer(slug, getRequiredLanguages(slug)),
+    measureDownload: (slug, signal) => installer.measureTransfer(slug, getRequiredLanguages(slug), signal),
   };
 }

@@ -93,8 +93,8 @@ export function createInstaller(dependencies) {
   }
 
   /** Returns the number of bytes that installing languages would fetch. Fetches only manifests. */
-  async function measureTransfer(slug, languages) {
-    const { files } = await fetchCurrentPackage(slug, languages);
+  async function measureTransfer(slug, languages, signal) {
+    const { files } = await fetchCurrentPackage(slug, languages, signal);
     return sumFileSizes(await planFiles(slug, files));
   }
 

@@ -11,6 +11,10 @@ export function isTransferPending(record) {
   return ['queued', 'downloading', 'paused'].includes(record.state);
 }
 
+export function hasProgressBar(record) {
+  return ['downloading', 'paused'].includes(record.state);
+}
+
 /** True when Download would change an installed site. */
 export function isUpdatable(record) {
   if (!record.isInstalled || isTransferPending(record)) return false;

@@ -3,7 +3,7 @@ import { useDownloads } from './useDownloads';
 
 const NO_PROGRESS = { bytesDone: 0, bytesTotal: 0 };
 
-function selectProgress({ transfers, progress }, slug) {
+export function selectProgress({ transfers, progress }, slug) {
   const transfer = transfers[slug];
   const isRunning = transfer !== undefined && progress?.transferId === transfer.id;
   const { bytesDone, bytesTotal } = isRunning ? progress : (transfer ?? NO_PROGRESS);

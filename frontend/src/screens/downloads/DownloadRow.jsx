@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { joinLabels } from '../../common/joinLabels';
+import { getSiteHref } from '../../common/navigation';
+import { useFormatters } from '../../common/useFormatters';
+import { Card } from '../../components/Card';
+import { ContentImage } from '../../components/ContentImage';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { DownloadProgress } from '../../features/downloads/components/DownloadProgress';
+import { RemoveDownloadButton } from '../../features/downloads/components/RemoveDownloadButton';
+import { hasProgressBar } from '../../features/downloads/downloadRecord';
+import { useDownloadStatus } from '../../features/downloads/useDownloadStatus';
+import { usePendingBytes } from '../../features/downloads/usePendingBytes';
+import { useFileUris } from '../../features/points/useFileUris';
+import { useLocalize } from '../../features/preferences/usePreference';
+import { colors, layout, radii, spacing } from '../../theme';
+
+const THUMBNAIL_SIZE = 72;
+
+export function DownloadRow({ site, onDelete }) {
+  const { slug } = site;
+  const name = useLocalize()(site.names);
+  const { getImageUri } = useFileUris(slug);
+  const { record, status, icon, color, title, hint, action } = useDownloadStatus(slug);
+  const { formatBytes } = useFormatters();
+  const size = formatBytes(record.isInstalled ? record.installedBytes : record.bytesTotal);
+  const explanation = status === 'insufficient_space' && hint;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Touchable
+          role="link"
+          aria-label={joinLabels(name, title, size, explanation)}
+          onPress={() => router.push(getSiteHref(slug))}
+          style={styles.link}
+        >
+          <ContentImage
+            uri={getImageUri(site.coverThumbnailKey)}
+            placeholder={site.coverPlaceholder}
+            style={styles.thumbnail}
+          />
+          <View style={styles.summary}>
+            <Text variant="rowTitle">{name}</Text>
+            {hasProgressBar(record) ? (
+              <DownloadProgress isCompact slug={slug} name={name} title={title} />
+            ) : (
+              <View style={styles.status}>
+                <Icon name={icon} size={16} color={color} />
+                <Text variant="caption" color="textMuted" style={styles.statusText}>
+                  <Text variant="caption" color={color}>
+                    {title}
+                  </Text>
+                  {` · ${size}`}
+                </Text>
+              </View>
+            )}
+            {explanation && (
+              <Text variant="caption" color="textMuted">
+                {explanation}
+              </Text>
+            )}
+          </View>
+        </Touchable>
+        <RemoveDownloadButton record={record} name={name} variant="plain" onDelete={onDelete} />
+      </View>
+      {action && <RowAction slug={slug} name={name} action={action} />}
+    </Card>
+  );
+}
+
+function RowAction({ slug, name, action }) {
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
+  const pendingBytes = usePendingBytes(slug);
+  const pendingSize = pendingBytes > 0 && t('download.pending_size', { size: formatBytes(pendingBytes) });
+  return (
+    <Touchable aria-label={joinLabels(action.label, name, pendingSize)} onPress={action.onPress} style={styles.action}>
+      <Text variant="bodyBold" color="primary" style={styles.statusText}>
+        {action.label}
+      </Text>
+      {pendingSize && (
+        <Text variant="caption" color="textMuted">
+          {pendingSize}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  row: { paddingRight: spacing.sm, flexDirection: 'row', alignItems: 'center' },
+  link: {
+    flex: 1,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
+  summary: { flex: 1, gap: 2 },
+  status: { flexDirection: 'row', gap: spacing.xs },
+  statusText: { flexShrink: 1 },
+  action: {
+    minHeight: layout.touchTarget,
+    marginHorizontal: spacing.md,
+    padding: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});
