@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { InputError } from './common/errors.js';
+import { formatCount } from './common/format.js';
 import { resolveUserPath } from './common/resolveUserPath.js';
 import { prune, publish, validate } from './modules/publishing/index.js';
 import { formatCoverage } from './modules/publishing/reports/formatCoverage.js';
@@ -33,6 +34,19 @@ program
     console.log(
       formatPublishSummary(await withProgressBar((onProgress) => publish({ ...options, onProgress })), options),
     );
+  });
+
+program
+  .command('export-signs')
+  .description("write a print-ready PDF of one site's signs")
+  .argument(...SOURCE_ARGUMENT)
+  .requiredOption('--site <slug>', 'the slug of the site')
+  .requiredOption('--output <file>', 'the PDF file to write', resolveUserPath)
+  .action(async (sourceDirectory, { site, output }) => {
+    // PDFKit is slow to load, and only this command needs it.
+    const { exportSigns } = await import('./modules/signs/exportSigns.js');
+    const { signCount } = await exportSigns({ sourceDirectory, slug: site, outputPath: output });
+    console.log(`Wrote ${formatCount(signCount, 'sign')} to ${output}.`);
   });
 
 program

@@ -14,7 +14,7 @@ function compareProblems(first, second) {
 export class InvalidContentError extends InputError {
   constructor(problems) {
     const sortedProblems = problems.toSorted(compareProblems);
-    const summary = `Found ${problems.length} ${problems.length === 1 ? 'problem' : 'problems'}. Nothing was published.`;
+    const summary = `Found ${problems.length} ${problems.length === 1 ? 'problem' : 'problems'}. Nothing was written.`;
     super([...sortedProblems.map(formatProblem), '', summary].join('\n'));
     this.problems = sortedProblems;
   }

@@ -1,36 +1,41 @@
 import compression from 'compression';
 import { Router } from 'express';
-import { readFile } from 'node:fs/promises';
+import { readFile, realpath } from 'node:fs/promises';
 import path from 'node:path';
 import { isIndexPath, isSiteFilePath } from '../../common/publishedPaths.js';
 
 const SITE_FILE_OPTIONS = { immutable: true, maxAge: '1y' };
+const MISSING_FILE_CODES = ['ENOENT', 'ENOTDIR', 'ENAMETOOLONG'];
 
 // Offsets refer to the stored bytes, so a response to a Range request is never compressed.
 function shouldCompress(request, response) {
   return !request.headers.range && compression.filter(request, response);
 }
 
-/** response.send derives the ETag from the body, so it also changes with a same-size edit within one second. */
-async function sendIndex(response, filePath, next) {
+/** True for a path of the protocol that exists and passes through no symbolic link below contentDirectory. */
+async function isPublished(contentDirectory, relativePath) {
+  if (!isIndexPath(relativePath) && !isSiteFilePath(relativePath)) return false;
   try {
-    const body = await readFile(filePath);
-    response.set('Cache-Control', 'no-cache').type('json').send(body);
+    const expectedPath = path.join(await realpath(contentDirectory), relativePath);
+    return (await realpath(expectedPath)) === expectedPath;
   } catch (error) {
-    next(error.code === 'ENOENT' ? undefined : error);
+    if (MISSING_FILE_CODES.includes(error.code)) return false;
+    throw error;
   }
 }
 
-/** Serves only the three kinds of path in the protocol, whatever else contentDirectory holds. */
 export function createContentRouter(contentDirectory) {
   const router = Router();
 
-  router.get(/.*/, compression({ filter: shouldCompress }), (request, response, next) => {
+  router.get(/.*/, compression({ filter: shouldCompress }), async (request, response, next) => {
     const relativePath = request.path.slice(1);
-    if (isIndexPath(relativePath)) return sendIndex(response, path.join(contentDirectory, relativePath), next);
+    if (!(await isPublished(contentDirectory, relativePath))) return next();
     if (isSiteFilePath(relativePath))
       return response.sendFile(relativePath, { ...SITE_FILE_OPTIONS, root: contentDirectory });
-    next();
+
+    // response.send derives the ETag from the body, so it changes even when the size and the mtime do not.
+    const body = await readFile(path.join(contentDirectory, relativePath));
+    response.set('Cache-Control', 'no-cache').type('json').send(body);
   });
 
   return router;

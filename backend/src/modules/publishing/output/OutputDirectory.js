@@ -1,7 +1,7 @@
 import { getSiteFilePath } from '@meandros/protocol';
 import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, statSync } from 'node:fs';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describeFile } from './describeFile.js';
 
@@ -42,20 +42,28 @@ export class OutputDirectory {
   /** Leaves an identical file untouched. */
   async writeJson(relativePath, value) {
     const text = JSON.stringify(value);
-    if (text !== this.readText(relativePath)) await this.#writeAtomically(relativePath, text, { flush: true });
+    if (text === this.readText(relativePath)) return;
+
+    // nginx's ETag and rsync compare only the size and the mtime in whole seconds, so each version gets a later second.
+    const previousMtimeMs = this.#getStats(relativePath)?.mtimeMs ?? 0;
+    const mtimeSeconds = Math.floor(Math.max(Date.now(), previousMtimeMs + 1000) / 1000);
+    const temporaryPath = await this.#writeTemporaryFile(text, { flush: true });
+    await utimes(this.resolvePath(temporaryPath), mtimeSeconds, mtimeSeconds);
+    await this.#moveFile(temporaryPath, relativePath);
   }
 
   isPublished(slug, file) {
-    return this.#getSize(getSiteFilePath(slug, file.path)) === file.sizeBytes;
+    return this.#getStats(getSiteFilePath(slug, file.path))?.size === file.sizeBytes;
   }
 
   hasFile(slug, file) {
-    return this.isPublished(slug, file) || this.#getSize(getStagedPath(slug, file)) === file.sizeBytes;
+    return this.isPublished(slug, file) || this.#getStats(getStagedPath(slug, file))?.size === file.sizeBytes;
   }
 
   async addFile(slug, buffer, extension) {
     const file = describeFile(buffer, extension);
-    if (!this.hasFile(slug, file)) await this.#writeAtomically(getStagedPath(slug, file), buffer);
+    if (!this.hasFile(slug, file))
+      await this.#moveFile(await this.#writeTemporaryFile(buffer), getStagedPath(slug, file));
     return file;
   }
 
@@ -70,8 +78,8 @@ export class OutputDirectory {
     this.#createdDirectories.clear();
   }
 
-  #getSize(relativePath) {
-    return statSync(this.resolvePath(relativePath), { throwIfNoEntry: false })?.size;
+  #getStats(relativePath) {
+    return statSync(this.resolvePath(relativePath), { throwIfNoEntry: false });
   }
 
   async #createDirectory(relativePath) {
@@ -85,10 +93,10 @@ export class OutputDirectory {
     await rename(this.resolvePath(fromPath), this.resolvePath(toPath));
   }
 
-  async #writeAtomically(relativePath, data, options) {
+  async #writeTemporaryFile(data, options) {
     const temporaryPath = `${TEMPORARY_DIRECTORY}/${randomUUID()}`;
     await this.#createDirectory(TEMPORARY_DIRECTORY);
     await writeFile(this.resolvePath(temporaryPath), data, options);
-    await this.#moveFile(temporaryPath, relativePath);
+    return temporaryPath;
   }
 }

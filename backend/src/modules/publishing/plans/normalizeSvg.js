@@ -1,19 +1,30 @@
 import { optimize } from 'svgo';
 import { InputError } from '../../../common/errors.js';
-import { keepSupportedContent } from './keepSupportedContent.js';
-import { normalizeViewBox } from './normalizeViewBox.js';
+import { cleanAttributes } from './cleanAttributes.js';
+import { inlineTemplates } from './inlineTemplates.js';
+import { keepSupportedElements } from './keepSupportedElements.js';
+import { normalizeRoot } from './normalizeRoot.js';
+import { normalizeText } from './normalizeText.js';
 
+const UNKNOWN_ATTRIBUTES_ONLY = {
+  unknownContent: false,
+  defaultAttrs: false,
+  uselessOverrides: false,
+  keepDataAttrs: false,
+  keepAriaAttrs: false,
+};
+
+// The names in quotation marks are SVGO's own plugins.
 const PLUGINS = [
-  'removeDoctype',
-  'removeXMLProcInst',
-  'removeComments',
-  'removeEditorsNSData',
-  'mergeStyles',
-  { name: 'inlineStyles', params: { onlyMatchedOnce: false } },
+  { name: 'inlineStyles', params: { onlyMatchedOnce: false, removeMatchedSelectors: false } },
   'convertStyleToAttrs',
-  normalizeViewBox,
-  keepSupportedContent,
-  'removeUnusedNS',
+  keepSupportedElements,
+  normalizeRoot,
+  cleanAttributes,
+  inlineTemplates,
+  { name: 'removeUnknownsAndDefaults', params: UNKNOWN_ATTRIBUTES_ONLY },
+  normalizeText,
+  { name: 'cleanupIds', params: { minify: false } },
 ];
 
 /** Rewrites an SVG document into the subset that SvgXml of react-native-svg draws. */

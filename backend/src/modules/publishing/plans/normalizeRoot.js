@@ -1,9 +1,10 @@
 import { InputError } from '../../../common/errors.js';
 
+const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 const PIXELS_PER_UNIT = { '': 1, px: 1, pt: 96 / 72, pc: 16, mm: 96 / 25.4, cm: 96 / 2.54, in: 96 };
 
-export function convertToPixels(length = '') {
-  const [, value, unit] = /^(-?[\d.]+)([a-z]*)$/.exec(length.trim()) ?? [];
+function convertToPixels(length = '') {
+  const [, value, unit] = /^([\d.]+)([a-z]*)$/.exec(length.trim()) ?? [];
   return Number(value) * PIXELS_PER_UNIT[unit];
 }
 
@@ -20,14 +21,17 @@ function readViewBox({ viewBox, width, height }) {
   return values.join(' ');
 }
 
-/** An SVGO plugin. The app sizes the plan and positions its markers from the viewBox alone. */
-export const normalizeViewBox = {
-  name: 'normalizeViewBox',
-  fn(root) {
-    const svg = root.children.find((node) => node.type === 'element');
+/**
+ * The app sizes the plan and positions its markers from the viewBox alone. The root's other attributes move to a group,
+ * because react-native-svg passes only some of them on to the children.
+ */
+export const normalizeRoot = {
+  name: 'normalizeRoot',
+  fn({ children: [svg] }) {
     if (svg?.name !== 'svg') throw new InputError('The plan is not an SVG drawing.');
 
-    const { width, height, x, y, preserveAspectRatio, ...attributes } = svg.attributes;
-    svg.attributes = { ...attributes, xmlns: 'http://www.w3.org/2000/svg', viewBox: readViewBox(svg.attributes) };
+    const { xmlns, viewBox, width, height, x, y, ...inheritedAttributes } = svg.attributes;
+    svg.children = [{ type: 'element', name: 'g', attributes: inheritedAttributes, children: svg.children }];
+    svg.attributes = { xmlns: SVG_NAMESPACE, viewBox: readViewBox({ viewBox, width, height }) };
   },
 };
