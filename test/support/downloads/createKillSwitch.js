@@ -17,8 +17,8 @@ function mapMethods(target, wrapMethod) {
 }
 
 /**
- * Wraps a device's adapters for one process. Once the process is killed, none of its calls reaches the device
- * or returns, and it receives no event.
+ * Wraps a device's adapters for one process. Once the process is killed, its requests are aborted, its
+ * storage calls neither reach the device nor return, and it receives no event.
  */
 export function createKillSwitch({ adapters }) {
   const { fileStorage, network, appState } = adapters;
@@ -64,19 +64,27 @@ export function createKillSwitch({ adapters }) {
     };
   }
 
-  function downloadSegment(request) {
+  function abortOnKill(signal) {
     const controller = new AbortController();
-    request.signal.addEventListener('abort', () => controller.abort());
+    if (isKilled) controller.abort();
+    signal.addEventListener('abort', () => controller.abort());
     cleanups.push(() => controller.abort());
-    return fileStorage.downloadSegment({ ...request, signal: controller.signal });
+    return controller.signal;
   }
+
+  const fetch = (url, options) => network.fetch(url, { ...options, signal: abortOnKill(options.signal) });
+  const downloadSegment = (request) => fileStorage.downloadSegment({ ...request, signal: abortOnKill(request.signal) });
 
   return {
     adapters: {
       ...adapters,
       fileStorage: mapMethods({ ...fileStorage, downloadSegment }, guardMethod),
       keyValueStorage: mapMethods(adapters.keyValueStorage, guardMethod),
-      network: { ...mapMethods(network, guardMethod), subscribe: trackSubscription(network.subscribe) },
+      network: {
+        fetch,
+        getType: guardMethod('getType', network.getType),
+        subscribe: trackSubscription(network.subscribe),
+      },
       appState: { ...appState, subscribe: trackSubscription(appState.subscribe) },
     },
     kill,

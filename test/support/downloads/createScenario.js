@@ -1,14 +1,16 @@
 import { startFakeContentServer } from '../fakeContentServer';
 import { createDevice } from './createDevice';
 import { createKillSwitch } from './createKillSwitch';
-import { launchServices, SHORT_TIMING } from './launchServices';
+import { launchServices } from './launchServices';
 import { waitUntil } from './waitUntil';
+
+const SHORT_TIMING = { retryDelaysMs: [1, 2, 4], progressIntervalMs: 1 };
 
 /**
  * A server that publishes sites, a device, and the download services launched on it with a fresh catalogue.
  * The services of the current process are properties of the result, and relaunch() replaces them.
  */
-export async function createScenario({ sites, timing, timeoutMs, retainedFiles, device = createDevice() }) {
+export async function createScenario({ sites, timing, device = createDevice(), ...launchOptions }) {
   const server = await startFakeContentServer();
   const scenario = { server, device, controls: device.controls };
 
@@ -28,7 +30,7 @@ export async function createScenario({ sites, timing, timeoutMs, retainedFiles, 
     // Lets the timers of the killed process end.
     scenario.downloads?.stop();
     scenario.killSwitch = createKillSwitch(device);
-    const options = { contentUrl: server.url, timing: { ...SHORT_TIMING, ...timing }, timeoutMs, retainedFiles };
+    const options = { contentUrl: server.url, timing: { ...SHORT_TIMING, ...timing }, ...launchOptions };
     Object.assign(scenario, await launchServices({ adapters: scenario.killSwitch.adapters, ...options }));
     if (start) await scenario.downloads.start();
   }

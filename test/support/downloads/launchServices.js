@@ -4,10 +4,8 @@ import { createConnectivity } from '../../../frontend/src/features/catalogue/cre
 import { createDownloads } from '../../../frontend/src/features/downloads/createDownloads';
 import { createPreferences } from '../../../frontend/src/features/preferences/createPreferences';
 
-export const SHORT_TIMING = { retryDelaysMs: [1, 2, 4], progressIntervalMs: 1 };
-
 /** Builds and hydrates downloads and the services it needs, as a launch of the app does. Does not call start(). */
-export async function launchServices({ adapters, contentUrl, timing = SHORT_TIMING, timeoutMs, retainedFiles = [] }) {
+export async function launchServices({ adapters, contentUrl, timing, limits, timeoutMs, retainedFiles = [] }) {
   const { keyValueStorage, network, appState } = adapters;
   const contentClient = createContentClient({ contentUrl, network, timeoutMs });
   const preferences = createPreferences({ keyValueStorage });
@@ -22,6 +20,7 @@ export async function launchServices({ adapters, contentUrl, timing = SHORT_TIMI
     preferences,
     getRetainedFiles,
     timing,
+    limits,
   });
 
   await Promise.all([preferences, connectivity, catalogue, downloads].map((store) => store.hydrate()));

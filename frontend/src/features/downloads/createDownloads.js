@@ -1,4 +1,4 @@
-import { FALLBACK_LANGUAGE, getContentLanguage } from '@meandros/protocol';
+import pLimit from 'p-limit';
 import { findSite } from '../catalogue/findSite';
 import { createDownloadsStore } from './createDownloadsStore';
 import { createInstaller } from './createInstaller';
@@ -7,20 +7,16 @@ import { createScheduler } from './createScheduler';
 import { createSiteFiles } from './createSiteFiles';
 import { createStoredDownloads } from './createStoredDownloads';
 import { createUniqueId } from './createUniqueId';
-import { getPackageSizeBytes, isUpdatable } from './downloadRecord';
-import { getSiteDirectory, SEGMENTS_DIRECTORY, SITES_DIRECTORY } from './installedPaths';
+import { DEFAULT_LIMITS, DEFAULT_TIMING } from './defaults';
+import { getDownloadLanguage, getPackageSizeBytes, isUpdatable } from './downloadRecord';
+import { loadInstalledFileKeys, reconcileWithDisk } from './reconcileWithDisk';
 
-const DEFAULT_TIMING = {
-  retryDelaysMs: [1000, 3000, 9000],
-  stallTimeoutMs: 30_000,
-  progressIntervalMs: 200,
-  workerCount: 5,
-};
-
+/** The download queue and its state. timing and limits override the values of defaults.js. */
 export function createDownloads(dependencies) {
   const { adapters, contentClient, catalogue, connectivity, preferences, getRetainedFiles } = dependencies;
   const { fileStorage, keyValueStorage, appState, keepAwake } = adapters;
   const timing = { ...DEFAULT_TIMING, ...dependencies.timing };
+  const limits = { ...DEFAULT_LIMITS, ...dependencies.limits };
 
   const storedDownloads = createStoredDownloads(keyValueStorage);
   const store = createDownloadsStore({ storedDownloads, catalogue, connectivity, preferences });
@@ -35,13 +31,14 @@ export function createDownloads(dependencies) {
     siteFiles,
     retry,
     timing,
+    limits,
   });
   const runTransfer = (transfer, signal) =>
     siteFiles.runExclusive(transfer.site.slug, () => installer.install(transfer, signal));
   const scheduler = createScheduler({ storedDownloads, store, connectivity, preferences, keepAwake, runTransfer });
-  let launchTask = Promise.resolve();
+  const serializeLifecycle = pLimit(1);
 
-  const getLanguage = () => getContentLanguage(preferences.getState().language ?? FALLBACK_LANGUAGE);
+  const getLanguage = () => getDownloadLanguage(preferences.getState());
 
   function getRequiredLanguages(slug) {
     return [...new Set([...(store.getState().installed[slug]?.languages ?? []), getLanguage()])];
@@ -59,7 +56,7 @@ export function createDownloads(dependencies) {
       id: createUniqueId(),
       site,
       languages: getRequiredLanguages(slug),
-      allowsCellular: false,
+      allowsCellular: transfer?.allowsCellular ?? false,
       hasStarted: false,
       bytesDone: transfer?.bytesDone ?? 0,
       // The size of an update is unknown until its manifests arrive.
@@ -90,46 +87,17 @@ export function createDownloads(dependencies) {
     const save = storedDownloads.removeSite(slug);
     return siteFiles.runExclusive(slug, async () => {
       await save;
-      await fileStorage.remove(getSiteDirectory(slug));
+      await siteFiles.removeAllFiles(slug);
       // On a full disk the first save fails.
       await storedDownloads.save();
     });
   }
 
-  /** Returns the Set of the site's file keys that are on disk, and marks the site outdated if any is missing. */
-  async function loadInstalledFileKeys(slug) {
-    const installed = store.getState().installed[slug];
-    if (!installed) return new Set();
-    const { fileKeys, isComplete } = await siteFiles.inspectPackage(installed);
-    if (installed !== store.getState().installed[slug]) return loadInstalledFileKeys(slug);
-    store.setIncompleteManifestId(slug, isComplete ? undefined : installed.manifestId);
-    return fileKeys;
-  }
-
-  /** Brings the records and the disk into agreement after whatever ended the last process. */
-  async function reconcileWithDisk() {
-    if (!(await storedDownloads.hasUnreadableState())) await fileStorage.remove(SEGMENTS_DIRECTORY);
-    for (const transfer of Object.values(store.getState().transfers)) {
-      const stagedBytes = await siteFiles.measureStagedBytes(transfer.site.slug);
-      await storedDownloads.updateTransfer(transfer, { bytesDone: Math.min(stagedBytes, transfer.bytesTotal) });
-    }
-    for (const slug of Object.keys(store.getState().installed)) await loadInstalledFileKeys(slug);
-    for (const slug of await fileStorage.listNames(SITES_DIRECTORY)) {
-      await siteFiles.runExclusive(slug, () => siteFiles.cleanUp(slug));
-    }
-  }
-
-  function start() {
-    launchTask = reconcileWithDisk()
-      .catch((error) => console.warn('Could not reconcile the download records with the disk', error))
-      .then(scheduler.start);
-    return launchTask;
-  }
-
-  async function stop() {
-    await launchTask;
-    await scheduler.stop();
-    await storedDownloads.waitForSave();
+  async function start() {
+    await reconcileWithDisk({ fileStorage, storedDownloads, store, siteFiles }).catch((error) =>
+      console.warn('Could not reconcile the download records with the disk', error),
+    );
+    scheduler.start();
   }
 
   const { getState, getInitialState, subscribe } = store;
@@ -138,14 +106,14 @@ export function createDownloads(dependencies) {
     getInitialState,
     subscribe,
     hydrate: storedDownloads.hydrate,
-    start,
-    stop,
+    start: () => serializeLifecycle(start),
+    stop: () => serializeLifecycle(scheduler.stop),
     download,
     updateAll,
     allowCellular,
     cancel,
     remove,
-    loadInstalledFileKeys,
+    loadInstalledFileKeys: (slug) => loadInstalledFileKeys({ store, siteFiles }, slug),
     measureDownload: (slug, signal) => installer.measureTransfer(slug, getRequiredLanguages(slug), signal),
   };
 }

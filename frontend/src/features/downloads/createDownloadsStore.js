@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { findSite } from '../catalogue/findSite';
-import { deriveDownloadRecord } from './downloadRecord';
+import { deriveDownloadRecord, getDownloadLanguage } from './downloadRecord';
 
 const INITIAL_STATE = {
   installed: {},
@@ -22,7 +22,8 @@ export function createDownloadsStore({ storedDownloads, catalogue, connectivity,
   const store = createStore(() => INITIAL_STATE);
 
   function deriveRecords({ installed, transfers, records, activeTransferId, incompleteManifestIds }) {
-    const { language, wifiOnly } = preferences.getState();
+    const { wifiOnly } = preferences.getState();
+    const language = getDownloadLanguage(preferences.getState());
     const { networkType } = connectivity.getState();
     const entries = Object.keys({ ...installed, ...transfers }).map((slug) => {
       const record = deriveDownloadRecord({

@@ -2,20 +2,19 @@ import { assertNotAborted, runWithTimeout } from '../../api/abort';
 import { createUniqueId } from './createUniqueId';
 import { getInstalledFilePath, getPartialKey, SEGMENTS_DIRECTORY } from './installedPaths';
 
-export const SEGMENT_BYTES = 1024 * 1024;
 // iOS loads a whole file into memory to hash it.
-export const MAX_HASHED_FILE_BYTES = 25_000_000;
+const MAX_HASHED_FILE_BYTES = 25_000_000;
 const RANGE_NOT_SATISFIABLE = 416;
 
 /**
  * Returns attemptDownload({ resetRetries }), which continues file from the length of its partial file and gives
  * it its final name once it is verified. onProgress receives the bytes of file received so far.
  */
-export function createFileDownload({ fileStorage, slug, file, url, stallTimeoutMs, signal, onProgress }) {
+export function createFileDownload({ fileStorage, slug, file, url, segmentBytes, stallTimeoutMs, signal, onProgress }) {
   const finalPath = getInstalledFilePath(slug, file.path);
   const partialPath = getInstalledFilePath(slug, getPartialKey(file.path));
   let highestPartialBytes = 0;
-  let segmentBytes = SEGMENT_BYTES;
+  let usesRange = true;
 
   async function discardPartialFile() {
     await fileStorage.remove(partialPath);
@@ -44,7 +43,7 @@ export function createFileDownload({ fileStorage, slug, file, url, stallTimeoutM
 
   // The native task exposes no status on success, so the size of the reply tells what the server sent.
   async function downloadSegment(start) {
-    const length = Math.min(segmentBytes, file.sizeBytes - start);
+    const length = Math.min(usesRange ? segmentBytes : Infinity, file.sizeBytes - start);
     const destination = `${SEGMENTS_DIRECTORY}/${createUniqueId()}`;
     try {
       await requestSegment({ start, length, destination });
@@ -60,7 +59,7 @@ export function createFileDownload({ fileStorage, slug, file, url, stallTimeoutM
     } catch (error) {
       onProgress(start);
       if (error.status === RANGE_NOT_SATISFIABLE) {
-        segmentBytes = file.sizeBytes;
+        usesRange = false;
         await discardPartialFile();
       }
       throw error;

@@ -11,7 +11,8 @@ const NOT_FOUND = 404;
 
 /** Download, Update, repair and adding a language are this one operation. */
 export function createInstaller(dependencies) {
-  const { fileStorage, contentClient, catalogue, storedDownloads, store, siteFiles, retry, timing } = dependencies;
+  const { fileStorage, contentClient, catalogue, storedDownloads, store, siteFiles, retry } = dependencies;
+  const { timing, limits } = dependencies;
 
   const getInstalled = (slug) => storedDownloads.getState().installed[slug];
   const planFiles = (slug, files) =>
@@ -31,12 +32,13 @@ export function createInstaller(dependencies) {
     }
 
     const items = plannedFiles.filter((file) => !file.isVerified);
-    return runInParallel({ items, concurrency: timing.workerCount, signal }, (file, fileSignal) => {
+    return runInParallel({ items, concurrency: limits.workerCount, signal }, (file, fileSignal) => {
       const attemptDownload = createFileDownload({
         fileStorage,
         slug,
         file,
         url: contentClient.getFileUrl(slug, file.path),
+        segmentBytes: limits.segmentBytes,
         stallTimeoutMs: timing.stallTimeoutMs,
         signal: fileSignal,
         onProgress: (bytes) => progress.setFileBytes(file.path, bytes),

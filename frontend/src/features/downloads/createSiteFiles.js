@@ -12,6 +12,9 @@ import {
 
 const StoredManifestSchema = v.pick(ManifestSchema, ['files']);
 
+// A failed clean-up loses nothing and is repeated at the next launch.
+const logCleanUpFailure = (error) => console.warn('Could not delete unused site files', error);
+
 /** Reads and cleans up the directories of sites. */
 export function createSiteFiles({ fileStorage, storedDownloads, getRetainedFiles }) {
   const locksBySlug = new Map();
@@ -86,12 +89,12 @@ export function createSiteFiles({ fileStorage, storedDownloads, getRetainedFiles
     for (const key of keys) if (!usedKeys.has(key)) await fileStorage.remove(getInstalledFilePath(slug, key));
   }
 
-  /** A failed clean-up loses nothing and is repeated at the next launch, so it never rejects. */
-  function cleanUp(slug, transferKeys) {
-    return removeUnusedFiles(slug, transferKeys).catch((error) =>
-      console.warn(`Could not delete the unused files of site "${slug}"`, error),
-    );
-  }
-
-  return { runExclusive, writeManifest, inspectPackage, measureStagedBytes, cleanUp };
+  return {
+    runExclusive,
+    writeManifest,
+    inspectPackage,
+    measureStagedBytes,
+    cleanUp: (slug, transferKeys) => removeUnusedFiles(slug, transferKeys).catch(logCleanUpFailure),
+    removeAllFiles: (slug) => fileStorage.remove(getSiteDirectory(slug)).catch(logCleanUpFailure),
+  };
 }

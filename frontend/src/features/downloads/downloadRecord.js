@@ -1,4 +1,9 @@
-import { getContentLanguage } from '@meandros/protocol';
+import { FALLBACK_LANGUAGE, getContentLanguage } from '@meandros/protocol';
+
+/** The language that a download started now would cover. */
+export function getDownloadLanguage({ language }) {
+  return getContentLanguage(language ?? FALLBACK_LANGUAGE);
+}
 
 /** Returns 'connection' or 'wifi' when the network does not allow transfer, otherwise null. */
 export function getWaitReason(transfer, { networkType, wifiOnly }) {
@@ -55,7 +60,7 @@ function getInstalledFields({ installed, catalogueSite, hasMissingFiles, languag
     isInstalled: true,
     installedBytes: installed.sizeBytes,
     // A withdrawn site has no other language to offer.
-    needsLanguage: catalogueSite !== undefined && !installed.languages.includes(getContentLanguage(language)),
+    needsLanguage: catalogueSite !== undefined && !installed.languages.includes(language),
     hasMissingFiles,
   };
 }
