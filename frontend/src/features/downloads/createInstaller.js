@@ -4,6 +4,7 @@ import { createFileDownload } from './createFileDownload';
 import { createProgress } from './createProgress';
 import { fetchPackage, sumFileSizes } from './fetchPackage';
 import { assertFreeSpace } from './freeSpace';
+import { orderFiles } from './orderFiles';
 import { planTransfer } from './planTransfer';
 import { runInParallel } from './runInParallel';
 
@@ -31,7 +32,8 @@ export function createInstaller(dependencies) {
       await assertFreeSpace(fileStorage, progress.getRemainingBytes());
     }
 
-    const items = plannedFiles.filter((file) => !file.isVerified);
+    const missingFiles = plannedFiles.filter((file) => !file.isVerified);
+    const items = orderFiles(missingFiles, limits.segmentBytes);
     return runInParallel({ items, concurrency: limits.workerCount, signal }, (file, fileSignal) => {
       const attemptDownload = createFileDownload({
         fileStorage,
