@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
+import { PDFDocument } from 'pdfkit';
 import { InputError, InvalidContentError } from '../../common/errors.js';
 import { readSource } from '../publishing/source/readSource.js';
 import { drawSign } from './drawSign.js';

@@ -1,10 +1,30 @@
 import os from 'node:os';
 import pLimit from 'p-limit';
 import { InputError } from '../../../common/errors.js';
-import { loadConverter } from './converters.js';
+import { isCopied, loadConverter } from './converters.js';
 
 // A conversion also waits for the disk and the main thread, so two a core keep every core busy.
 const DEFAULT_CONCURRENCY = os.availableParallelism() * 2;
+const LARGE_FILE_BYTES = 20_000_000;
+const MAX_LARGE_COPY_COUNT = 2;
+
+/**
+ * Large files start first, so that one long video does not run alone at the end. A copy holds its file in memory and
+ * gains nothing from more cores, so large copies have a lower limit.
+ */
+function runInParallel(assets, concurrency, runTask) {
+  const limitAll = pLimit(concurrency);
+  const limitLargeCopies = pLimit(MAX_LARGE_COPY_COUNT);
+  const isLarge = (asset) => asset.file.sizeBytes > LARGE_FILE_BYTES;
+
+  const tasks = assets
+    .toSorted((first, second) => isLarge(second) - isLarge(first))
+    .map((asset) => {
+      const queueTask = () => limitAll(runTask, asset);
+      return isLarge(asset) && isCopied(asset.converterName) ? limitLargeCopies(queueTask) : queueTask();
+    });
+  return Promise.all(tasks);
+}
 
 /** Runs processAsset on every asset and returns the problems. Any other error is thrown once nothing is running. */
 async function processAssets(assets, processAsset, { concurrency = DEFAULT_CONCURRENCY, onProgress }) {
@@ -12,9 +32,7 @@ async function processAssets(assets, processAsset, { concurrency = DEFAULT_CONCU
   let fatalError;
   let completedCount = 0;
 
-  // Starting the largest files first keeps one long video from running alone at the end.
-  const sortedAssets = assets.toSorted((first, second) => second.file.sizeBytes - first.file.sizeBytes);
-  await pLimit(concurrency).map(sortedAssets, async (asset) => {
+  await runInParallel(assets, concurrency, async (asset) => {
     if (fatalError) return;
     try {
       await processAsset(asset);

@@ -22,6 +22,10 @@ export function listExtensions(mediaKind) {
   return Object.values(EXTENSIONS_BY_KIND[mediaKind]).flat();
 }
 
+export function isCopied(converterName) {
+  return converterName.startsWith('copy');
+}
+
 /** Converters load on first use, so a publish with no changed media loads no media library. */
 export function loadConverter(converterName) {
   return import(`./converters/${converterName}.js`);

@@ -1,6 +1,6 @@
 import { MAX_FILE_BYTES } from '@meandros/protocol';
 import { InputError } from '../../../common/errors.js';
-import { createFileLimitError, findConverterName, listExtensions } from '../media/converters.js';
+import { createFileLimitError, findConverterName, isCopied, listExtensions } from '../media/converters.js';
 
 /** Collects the media files that one site's cells name. Cells that name the same file share one asset. */
 export class SiteMedia {
@@ -25,7 +25,7 @@ export class SiteMedia {
           `"${fileName}" is not a supported ${mediaKind} file. Use one of: ${listExtensions(mediaKind).join(', ')}.`,
         );
       }
-      if (converterName.startsWith('copy') && file.sizeBytes > MAX_FILE_BYTES) {
+      if (isCopied(converterName) && file.sizeBytes > MAX_FILE_BYTES) {
         throw createFileLimitError(file.sizeBytes);
       }
 

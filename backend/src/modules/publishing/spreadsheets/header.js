@@ -6,8 +6,9 @@ export const HEADER_SEARCH_ROW_COUNT = 50;
 /** Counts empty rows too, so it is far above the limit of any table. Reading stops here. */
 export const MAX_SHEET_ROW_COUNT = 20_000;
 
+const MAX_COLUMN_NAME_LENGTH = 40;
 const MAX_SUGGESTION_DISTANCE = 3;
-const COMMENT_COLUMN_PREFIX = '#';
+export const COMMENT_COLUMN_PREFIX = '#';
 
 export function createRowLimitError(table) {
   const limit = table.rowLimit ? `${formatNumber(table.rowLimit.count)} ${table.rowLimit.unit}, and ` : '';
@@ -20,6 +21,7 @@ export function normalizeColumnName(cell) {
   if (typeof cell !== 'string') return '';
   return cell
     .trim()
+    .slice(0, MAX_COLUMN_NAME_LENGTH)
     .toLowerCase()
     .replace(/[\s_-]+/g, '_');
 }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { InputError } from '../../../common/errors.js';
 import { formatBytes, formatNumber } from '../../../common/format.js';
 import {
+  COMMENT_COLUMN_PREFIX,
   createRowLimitError,
   findHeader,
   findHeaderProblems,
@@ -73,7 +74,9 @@ function readRows({ rows, header }, { file, table, problems }) {
   const dataRows = rows
     .map((cells, index) => ({ cells, number: index + 1 }))
     .slice(header.rowIndex + 1)
-    .filter(({ cells }) => cells.some((cell, index) => isFilled(cell) && !names[index]?.startsWith('#')));
+    .filter(({ cells }) =>
+      cells.some((cell, index) => isFilled(cell) && !names[index]?.startsWith(COMMENT_COLUMN_PREFIX)),
+    );
 
   if (dataRows.length > table.rowLimit?.count) {
     const { count, unit } = table.rowLimit;

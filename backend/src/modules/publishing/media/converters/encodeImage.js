@@ -7,6 +7,9 @@ export { checkImage as checkFile } from '../imageProcessing.js';
 
 const MAX_IMAGE_PIXELS = 1600;
 const WEBP_QUALITY = 72;
+// Fine texture, such as foliage or gravel, both inflates a file and hides the loss of a lower quality.
+const DETAILED_IMAGE_BYTES = 300_000;
+const DETAILED_IMAGE_QUALITY = 55;
 const THUMBNAIL_PIXELS = 320;
 const THUMBNAIL_QUALITY = 76;
 const PLACEHOLDER_INPUT_PIXELS = 32;
@@ -17,7 +20,10 @@ function isPublishable({ format, width, height, pages = 1, exif, xmp, icc }) {
 
 async function createWebp(filePath) {
   if (isPublishable(await openImage(filePath).metadata())) return readFile(filePath);
-  return fitInside(openImage(filePath), MAX_IMAGE_PIXELS).webp({ quality: WEBP_QUALITY }).toBuffer();
+
+  const encodeWebp = (quality) => fitInside(openImage(filePath), MAX_IMAGE_PIXELS).webp({ quality }).toBuffer();
+  const webp = await encodeWebp(WEBP_QUALITY);
+  return webp.length > DETAILED_IMAGE_BYTES ? encodeWebp(DETAILED_IMAGE_QUALITY) : webp;
 }
 
 function createThumbnail(webp) {
