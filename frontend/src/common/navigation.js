@@ -18,3 +18,8 @@ export function goBack() {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+/** slug is the site that is open, so that a sign of another site asks first. */
+export function getScannerHref(slug) {
+  return `/scan?slug=${slug}`;
+}

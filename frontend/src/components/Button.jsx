@@ -21,6 +21,7 @@ export function Button({
   isCompact,
   isBusy = false,
   disabled,
+  maxFontScale,
   style,
   ...props
 }) {
@@ -35,7 +36,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
-      <Text variant={isCompact ? 'bodyBold' : 'button'} color={color} style={styles.label}>
+      <Text
+        variant={isCompact ? 'bodyBold' : 'button'}
+        color={color}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={20} color={color} />}

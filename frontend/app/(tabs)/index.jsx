@@ -1,0 +1,1 @@
+export { SiteListScreen as default } from '../../src/screens/site-list/SiteListScreen';

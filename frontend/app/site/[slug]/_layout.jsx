@@ -1,0 +1,1 @@
+export { SiteTabsLayout as default } from '../../../src/screens/site-tabs/SiteTabsLayout';

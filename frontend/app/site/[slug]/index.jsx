@@ -1,0 +1,1 @@
+export { SiteOverviewScreen as default } from '../../../src/screens/site-overview/SiteOverviewScreen';

@@ -1,0 +1,1 @@
+export { PointsListScreen as default } from '../../../src/screens/points-list/PointsListScreen';

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+import { LanguagePicker } from '../../features/preferences/components/LanguagePicker';
+import { usePreference } from '../../features/preferences/usePreference';
+import { colors } from '../../theme';
+
+export function RootLayout() {
+  const language = usePreference('language');
+  const isMotionReduced = useReducedMotion();
+
+  // The picker stands in for the stack, so a link that arrives on first launch opens after the choice.
+  if (!language) return <LanguagePicker />;
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        contentStyle: { backgroundColor: colors.background },
+      }}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { getContentLanguage } from '@meandros/protocol';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../common/useFormatters';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { getTotalDurationSeconds } from '../../features/points/pointRules';
+import { useLanguage } from '../../features/preferences/usePreference';
+import { spacing } from '../../theme';
+
+/** details is undefined while the points are not loaded. */
+export function SiteStats({ site, details }) {
+  const { t } = useTranslation();
+  const { formatBytes, formatMinutes, formatNumber } = useFormatters();
+  const language = getContentLanguage(useLanguage());
+  const sizeBytes = site.packageSizeBytesByLanguage[language] ?? site.packageSizeBytes;
+
+  return (
+    <View style={styles.stats}>
+      <Stat
+        icon="map-marker-outline"
+        value={formatNumber(site.pointCount)}
+        label={t('site.points_label', { count: site.pointCount })}
+      />
+      <Stat
+        icon="headphones"
+        value={details ? formatMinutes(getTotalDurationSeconds(details.points, language)) : '–'}
+        label={t('site.audio_label')}
+      />
+      <Stat icon="download-outline" value={formatBytes(sizeBytes)} label={t(`in_language.${language}`)} />
+    </View>
+  );
+}
+
+function Stat({ icon, value, label }) {
+  return (
+    <Card accessible style={styles.stat}>
+      <Icon name={icon} size={20} color="accentText" />
+      <Text variant="rowTitle" style={styles.value}>
+        {value}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  stat: { flexGrow: 1, minWidth: '28%', padding: spacing.md },
+  value: { marginTop: spacing.xs },
+});
