@@ -1,0 +1,3 @@
+import { exportBundle } from './exportBundle.mjs';
+
+await exportBundle('dev', ['--platform', 'web']);

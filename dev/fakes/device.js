@@ -1,0 +1,19 @@
+/** Fakes of the capabilities that give no result: they only record what they were asked to do. */
+export function createFakeDevice({ controls }) {
+  const deviceLog = { announcements: [], hapticCount: 0, isAwake: false, settingsOpenCount: 0 };
+  const countHaptic = () => (deviceLog.hapticCount += 1);
+
+  return {
+    deviceLog,
+    accessibility: {
+      isScreenReaderEnabled: async () => controls.getState().isScreenReaderEnabled,
+      announce: (message) => deviceLog.announcements.push(message),
+    },
+    haptics: { playTick: countHaptic, playError: countHaptic },
+    keepAwake: {
+      activate: async () => (deviceLog.isAwake = true),
+      deactivate: async () => (deviceLog.isAwake = false),
+    },
+    openSettings: async () => (deviceLog.settingsOpenCount += 1),
+  };
+}

@@ -1,0 +1,32 @@
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { publish } from '@meandros/backend/src/modules/publishing/publish.js';
+import { ROOT_DIRECTORY } from '../../../dev/expo.mjs';
+import { exportPreview, startPreviewServer } from './previewServer.mjs';
+
+/**
+ * Exports the preview and publishes the sample catalogue once for all browser tests.
+ * PREVIEW_DIRECTORY and CONTENT_DIRECTORY name existing ones to use instead.
+ */
+export default async function setUpPreview() {
+  // Expo exports only to a directory inside the project.
+  const parentDirectory = path.join(ROOT_DIRECTORY, 'dev/.expo');
+  mkdirSync(parentDirectory, { recursive: true });
+  const workDirectory = mkdtempSync(path.join(parentDirectory, 'browser-tests-'));
+  const { PREVIEW_DIRECTORY, CONTENT_DIRECTORY } = process.env;
+  const previewDirectory = PREVIEW_DIRECTORY ?? path.join(workDirectory, 'preview');
+  const contentDirectory = CONTENT_DIRECTORY ?? path.join(workDirectory, 'content');
+
+  await Promise.all([
+    PREVIEW_DIRECTORY ?? exportPreview(previewDirectory),
+    CONTENT_DIRECTORY ??
+      publish({ sourceDirectory: path.join(ROOT_DIRECTORY, 'dev/content'), outputDirectory: contentDirectory }),
+  ]);
+  const server = await startPreviewServer({ previewDirectory, contentDirectory });
+  process.env.PREVIEW_URL = server.url;
+
+  return () => {
+    server.close();
+    rmSync(workDirectory, { recursive: true });
+  };
+}

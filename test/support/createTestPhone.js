@@ -1,0 +1,42 @@
+import { mkdtempSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { createStore } from 'zustand/vanilla';
+import { INITIAL_CONTROL_STATE } from '../../dev/fakes/controlState';
+import { createFakeDevice } from '../../dev/fakes/device';
+import { createFakeNetwork } from '../../dev/fakes/network';
+import { createFakeAudio } from './fakeAudio';
+import { FakeVideoSurface } from './FakeVideoSurface';
+import { createMemoryKeyValueStorage } from './memoryKeyValueStorage';
+import { createNodeFileStorage } from './nodeFileStorage';
+
+/** A phone for the acceptance tests: controls and storage that outlive a launch, and fresh adapters for each launch. */
+export function createTestPhone({ contentUrl, controlState }) {
+  const controls = createStore(() => ({ ...INITIAL_CONTROL_STATE, isAppActive: true, ...controlState }));
+  const keyValueStorage = createMemoryKeyValueStorage();
+  const rootDirectory = mkdtempSync(path.join(os.tmpdir(), 'meandros-phone-'));
+
+  const appState = {
+    isActive: () => controls.getState().isAppActive,
+    subscribe: (listener) =>
+      controls.subscribe((state, previousState) => {
+        if (state.isAppActive !== previousState.isAppActive) listener(state.isAppActive);
+      }),
+  };
+
+  function createAdapters() {
+    return {
+      ...createFakeDevice({ controls }),
+      contentUrl,
+      deviceLanguages: ['en'],
+      keyValueStorage,
+      fileStorage: createNodeFileStorage({ rootDirectory, controls }),
+      network: createFakeNetwork({ controls }),
+      audio: createFakeAudio(),
+      VideoSurface: FakeVideoSurface,
+      appState,
+    };
+  }
+
+  return { controls, keyValueStorage, rootDirectory, createAdapters };
+}
