@@ -1,7 +1,7 @@
 import { hashFile } from '../../../common/hashing.js';
 
 // Increase this when a converter's output changes, so that every file is converted again.
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 
 /**
  * Remembers each source file's hash by its fingerprint, and each conversion by the source's hash. An untouched file is

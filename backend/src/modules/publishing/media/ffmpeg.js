@@ -9,7 +9,8 @@ import { createFileLimitError } from './converters.js';
 
 const TARGET_LOUDNESS_LUFS = -16;
 const SILENCE_LUFS = -70;
-const MONO_FILTER = 'aformat=sample_fmts=fltp:sample_rates=44100:channel_layouts=mono';
+// 32 kHz keeps about the bandwidth that AAC has at 64 kbit/s, so the measured signal is the encoded one.
+const MONO_FILTER = 'aformat=sample_fmts=fltp:sample_rates=32000:channel_layouts=mono';
 // 0.84 is -1.5 dBFS, which leaves room for the AAC encoder's overshoot.
 const LIMITER_FILTER = 'alimiter=limit=0.84:level=false';
 
@@ -35,33 +36,21 @@ export async function runFfmpeg(file, outputArguments) {
   }
 }
 
-async function measureLoudness(file) {
-  const log = await runFfmpeg(file, [
-    '-map',
-    '0:a:0',
-    '-af',
-    `${MONO_FILTER},ebur128=framelog=verbose`,
-    '-f',
-    'null',
-    '-',
-  ]);
-  return Number([...log.matchAll(/^\s+I:\s+(\S+) LUFS$/gm)].at(-1)[1]);
+const createGainFilter = (gain) => `${MONO_FILTER},volume=${gain.toFixed(1)}dB,${LIMITER_FILTER}`;
+
+/** Returns the gain in dB that would bring the output of filter to the target loudness. */
+async function measureMissingGain(file, filter) {
+  const log = await runFfmpeg(file, ['-map', '0:a:0', '-af', `${filter},ebur128=framelog=verbose`, '-f', 'null', '-']);
+  const loudness = Number([...log.matchAll(/^\s+I:\s+(\S+) LUFS$/gm)].at(-1)[1]);
+  return loudness > SILENCE_LUFS ? TARGET_LOUDNESS_LUFS - loudness : 0;
 }
 
 /** Returns the arguments that encode the file's first audio stream as mono AAC at the target loudness. */
 export async function createAudioArguments(file) {
-  const loudness = await measureLoudness(file);
-  const gain = loudness > SILENCE_LUFS ? TARGET_LOUDNESS_LUFS - loudness : 0;
-  return [
-    '-map',
-    '0:a:0',
-    '-af',
-    `${MONO_FILTER},volume=${gain.toFixed(1)}dB,${LIMITER_FILTER}`,
-    '-c:a',
-    'aac',
-    '-b:a',
-    '64k',
-  ];
+  const firstGain = await measureMissingGain(file, MONO_FILTER);
+  // The limiter takes some loudness from speech with high peaks, which a second measurement gives back.
+  const gain = firstGain + (await measureMissingGain(file, createGainFilter(firstGain)));
+  return ['-map', '0:a:0', '-af', createGainFilter(gain), '-c:a', 'aac', '-b:a', '64k'];
 }
 
 /** Encodes file into a temporary file and returns what handleEncodedFile returns for it. */
