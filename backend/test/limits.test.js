@@ -42,3 +42,6 @@ test('refuses a file above 200 MB', async () => {
 
   assert.match((await findProblems(project))[0].message, /limit is 200 MB a file/);
 });
+
+test('refuses input past a limit without opening any media', () =>
+  assertProblem({ [POINTS]: createPointsCsv(2001), 'delphi/cover.jpg': 'not an image' }, [POINTS], /limit/));

@@ -161,3 +161,14 @@ test('a removed site leaves the catalogue and keeps its files', async () => {
   assert.equal(project.readSite('argos'), undefined);
   assert.ok(project.readFile(project.readManifest('en', 'argos').site.detailsKey, 'argos').length > 0);
 });
+
+test('a publish that failed on one file does not convert the others again', async () => {
+  const project = new Project({
+    'delphi/points.csv': 'code,title_en,images\n1,Temple,broken.jpg',
+    'delphi/broken.jpg': '',
+  });
+  await findProblems(project);
+  project.writeFiles(ORIGINAL_POINTS);
+
+  assert.equal((await project.publish()).convertedCount, 0);
+});

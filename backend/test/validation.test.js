@@ -124,3 +124,12 @@ test('creates no output directory for invalid spreadsheets', async () => {
 
   assert.equal(existsSync(project.outputDirectory), false);
 });
+
+test('reports a sites.csv without sites', () => assertProblem({ 'sites.csv': SITES_HEADER }, ['sites.csv'], /no rows/));
+
+test('reports a tour without stops', () =>
+  assertProblem(
+    { 'delphi/tours.csv': 'id,point_codes,name_en\nshort,|,Short' },
+    ['delphi/tours.csv', 2, 'point_codes'],
+    /empty/,
+  ));

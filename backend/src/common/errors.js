@@ -1,6 +1,9 @@
 /** An error that the editor can fix. The command line prints its message without a stack trace. */
 export class InputError extends Error {}
 
+/** Input past a stated limit, which is refused without the slower checks. */
+export class LimitError extends InputError {}
+
 function formatProblem({ file, row, column, message }) {
   const location = [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
   return `${location}: ${message}`;

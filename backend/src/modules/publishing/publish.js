@@ -62,10 +62,10 @@ export async function publish({
   }
 
   return withLock(output, async () => {
-    const cache = new ConversionCache(output.readJson(CACHE_PATH));
-    const { release, summary } = await prepareRelease(source, output, { ...options, cache, fileStore: output }).finally(
-      () => cache.hasChanges && output.writeJson(CACHE_PATH, cache),
-    );
+    const cache = new ConversionCache(output.readJson(CACHE_PATH), (value) => output.writeJson(CACHE_PATH, value));
+    const preparation = prepareRelease(source, output, { ...options, cache, fileStore: output });
+    // The finished conversions are kept when another file fails.
+    const { release, summary } = await preparation.finally(() => cache.save());
     await writeRelease(release, output, now);
     return summary;
   });

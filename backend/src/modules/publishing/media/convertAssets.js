@@ -77,7 +77,7 @@ export async function convertAssets(assets, { cache, fileStore, ...options }) {
     const converter = await loadConverter(asset.converterName);
     const store = { addBuffer: (buffer, extension) => fileStore.addFile(asset.slug, buffer, extension) };
     asset.conversion = await converter.convertFile(asset.file, store);
-    cache.addConversion(asset);
+    await cache.addConversion(asset);
     convertedCount += 1;
   }
 

@@ -1,6 +1,6 @@
 import { MAX_FILE_BYTES } from '@meandros/protocol';
-import { InputError } from '../../../common/errors.js';
-import { formatBytes } from '../../../common/format.js';
+import { LimitError } from '../../../common/errors.js';
+import { formatBytes, formatNumber } from '../../../common/format.js';
 
 // Each name is a module in ./converters/ with two exports. checkFile(file) throws an InputError for a file that cannot
 // be published. convertFile(file, store) throws the same errors, adds the published files to store, and returns
@@ -32,7 +32,7 @@ export function loadConverter(converterName) {
 }
 
 export function createFileLimitError(sizeBytes) {
-  return new InputError(
-    `The published file would be ${formatBytes(sizeBytes)}. The limit is ${formatBytes(MAX_FILE_BYTES)} a file.`,
+  return new LimitError(
+    `The published file would be at least ${formatNumber(sizeBytes)} bytes. The limit is ${formatBytes(MAX_FILE_BYTES)} a file.`,
   );
 }

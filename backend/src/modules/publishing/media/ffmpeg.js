@@ -50,7 +50,8 @@ export async function createAudioArguments(file) {
   const firstGain = await measureMissingGain(file, MONO_FILTER);
   // The limiter takes some loudness from speech with high peaks, which a second measurement gives back.
   const gain = firstGain + (await measureMissingGain(file, createGainFilter(firstGain)));
-  return ['-map', '0:a:0', '-af', createGainFilter(gain), '-c:a', 'aac', '-b:a', '64k'];
+  // Perceptual noise substitution would add up to 0.5 dB to noisy recordings.
+  return ['-map', '0:a:0', '-af', createGainFilter(gain), '-c:a', 'aac', '-b:a', '64k', '-aac_pns', '0'];
 }
 
 /** Encodes file into a temporary file and returns what handleEncodedFile returns for it. */

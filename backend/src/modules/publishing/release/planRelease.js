@@ -1,6 +1,4 @@
 import { getManifestPath, LANGUAGES } from '@meandros/protocol';
-import { InvalidContentError } from '../../../common/errors.js';
-import { findCatalogueSizeProblems } from '../catalogueSize.js';
 import { addContentVersion, buildCatalogue } from './versions.js';
 
 function planSiteRelease(sitePackage, { output, previousCatalogue, now }) {
@@ -23,8 +21,5 @@ export function planRelease({ attribution, packages }, { output, previousCatalog
     previousCatalogue,
     now,
   );
-
-  const problems = findCatalogueSizeProblems(catalogue);
-  if (problems.length > 0) throw new InvalidContentError(problems);
   return { catalogue, previousCatalogue, siteReleases };
 }

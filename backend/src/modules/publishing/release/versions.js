@@ -1,4 +1,6 @@
 import { SCHEMA_VERSION } from '@meandros/protocol';
+import { InvalidContentError } from '../../../common/errors.js';
+import { findCatalogueSizeProblems } from '../catalogueSize.js';
 
 const isSameJson = (first, second) => JSON.stringify(first) === JSON.stringify(second);
 
@@ -24,5 +26,9 @@ export function buildCatalogue({ attribution, sites }, previousCatalogue, now) {
   const { version = 0, publishedAt } = previousCatalogue ?? {};
   const catalogue = { schemaVersion: SCHEMA_VERSION, version, publishedAt, attribution, sites };
   if (isSameJson(catalogue, previousCatalogue)) return catalogue;
-  return { ...catalogue, version: getNextVersion(version, now), publishedAt: now.toISOString() };
+
+  const changedCatalogue = { ...catalogue, version: getNextVersion(version, now), publishedAt: now.toISOString() };
+  const problems = findCatalogueSizeProblems(changedCatalogue);
+  if (problems.length > 0) throw new InvalidContentError(problems);
+  return changedCatalogue;
 }

@@ -19,18 +19,19 @@ function readFloors(rows, media) {
 }
 
 function readTourPointCodes(row, points) {
-  const pointCodes = new Set();
-  row.readList('point_codes', (text) => {
+  const listedCodes = new Set();
+
+  function parseTourPoint(text) {
     const code = parseCode(text);
-    if (pointCodes.has(code)) throw new InputError(`The tour lists point ${code} twice.`);
+    if (listedCodes.has(code)) throw new InputError(`The tour lists point ${code} twice.`);
     if (points && !points.some((point) => point.code === code)) {
       throw new InputError(`Unknown tour stop: the site has no point with code ${code}.`);
     }
-    pointCodes.add(code);
-  });
-  if (row.has('point_codes') && !/[^|\s]/.test(row.read('point_codes')))
-    row.addProblem('point_codes', 'List at least one code.');
-  return [...pointCodes];
+    listedCodes.add(code);
+    return code;
+  }
+
+  return row.readList('point_codes', parseTourPoint, { isRequired: true });
 }
 
 function readTours(rows, points) {

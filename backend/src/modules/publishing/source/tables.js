@@ -14,6 +14,7 @@ function defineTable({ required = [], optional = [], localized, ...table }) {
 export const SITES_TABLE = defineTable({
   name: 'sites',
   isRequired: true,
+  isEmptyInvalid: true,
   rowLimit: { count: MAX_SITE_COUNT, unit: 'sites' },
   required: ['slug', 'type', 'region', 'lat', 'lon', 'cover_image', 'name_en'],
   optional: ['overlay_image', 'boundary_file', ...BOUNDS_COLUMNS],

@@ -1,5 +1,5 @@
 import { CONTENT_LANGUAGES } from '@meandros/protocol';
-import { InputError } from '../../../common/errors.js';
+import { InputError, LimitError } from '../../../common/errors.js';
 
 const LIST_SEPARATOR = /[|\n]/;
 
@@ -28,17 +28,18 @@ export class Row {
 
   /** parse(text, location) returns the value or throws an InputError. */
   read(column, parse = parseText) {
-    const text = this.cellsByColumn.get(column);
-    return text ? this.#parseCell(column, text, parse) : undefined;
+    const cell = this.cellsByColumn.get(column);
+    if (cell?.problem) return this.addProblem(column, cell.problem);
+    return cell ? this.#parseCell(column, cell, parse) : undefined;
   }
 
-  readList(column, parse) {
-    return (this.cellsByColumn.get(column) ?? '')
+  readList(column, parse, { isRequired } = {}) {
+    const items = (this.read(column) ?? '')
       .split(LIST_SEPARATOR)
       .map((item) => item.trim())
-      .filter(Boolean)
-      .map((item) => this.#parseCell(column, item, parse))
-      .filter((value) => value !== undefined);
+      .filter(Boolean);
+    if (isRequired && this.has(column) && items.length === 0) this.addProblem(column, 'The list is empty.');
+    return items.map((item) => this.#parseCell(column, item, parse)).filter((value) => value !== undefined);
   }
 
   /** Reads the columns <prefix>_<language> into a map by language. */
@@ -61,7 +62,7 @@ export class Row {
       return parse(text, this.getLocation(column));
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
-      this.addProblem(column, error.message);
+      this.problems.push({ ...this.getLocation(column), message: error.message, isLimit: error instanceof LimitError });
       return undefined;
     }
   }

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { InputError } from '../../../common/errors.js';
+import { InputError, LimitError } from '../../../common/errors.js';
 import { formatBytes, formatNumber } from '../../../common/format.js';
 import {
-  COMMENT_COLUMN_PREFIX,
   createRowLimitError,
   findHeader,
   findHeaderProblems,
+  isCommentColumn,
   MAX_SHEET_ROW_COUNT,
   normalizeColumnName,
 } from './header.js';
@@ -16,7 +16,7 @@ const MAX_SPREADSHEET_BYTES = 100_000_000;
 
 async function readSheets(file, table) {
   if (file.sizeBytes > MAX_SPREADSHEET_BYTES) {
-    throw new InputError(
+    throw new LimitError(
       `The file is ${formatBytes(file.sizeBytes)}. The limit is ${formatBytes(MAX_SPREADSHEET_BYTES)} a spreadsheet.`,
     );
   }
@@ -50,19 +50,19 @@ function isFilled(cell) {
   return typeof cell !== 'string' || cell.trim() !== '';
 }
 
+function cleanCell(cell) {
+  return typeof cell === 'string' ? cell.replace(/\r\n?/g, '\n').trim().normalize('NFC') : cell;
+}
+
 function createRow({ file, number, cells, names, table, problems }) {
   const row = new Row({ file, number, cellsByColumn: new Map(), problems });
   for (const [index, cell] of cells.entries()) {
     if (!isFilled(cell)) continue;
-    const column = names[index];
-    if (!column) row.addProblem(String(index + 1), 'The cell has a value, but its column has no name.');
-    else if (!table.columns.includes(column)) continue;
-    else if (cell.problem) row.addProblem(column, cell.problem);
-    else row.cellsByColumn.set(column, cell.replace(/\r\n?/g, '\n').trim().normalize('NFC'));
+    if (names[index]) row.cellsByColumn.set(names[index], cleanCell(cell));
+    else row.addProblem(String(index + 1), 'The cell has a value, but its column has no name.');
   }
   for (const column of table.requiredColumns) {
-    if (names.includes(column) && !isFilled(cells[names.indexOf(column)] ?? ''))
-      row.addProblem(column, 'A value is required.');
+    if (names.includes(column) && !row.has(column)) row.addProblem(column, 'A value is required.');
   }
   return row;
 }
@@ -74,13 +74,12 @@ function readRows({ rows, header }, { file, table, problems }) {
   const dataRows = rows
     .map((cells, index) => ({ cells, number: index + 1 }))
     .slice(header.rowIndex + 1)
-    .filter(({ cells }) =>
-      cells.some((cell, index) => isFilled(cell) && !names[index]?.startsWith(COMMENT_COLUMN_PREFIX)),
-    );
+    .filter(({ cells }) => cells.some((cell, index) => isFilled(cell) && !isCommentColumn(names[index])));
 
+  if (dataRows.length === 0 && table.isEmptyInvalid) throw new InputError('The file has no rows below its header.');
   if (dataRows.length > table.rowLimit?.count) {
     const { count, unit } = table.rowLimit;
-    throw new InputError(
+    throw new LimitError(
       `The file has ${formatNumber(dataRows.length)} rows. The limit is ${formatNumber(count)} ${unit}.`,
     );
   }
@@ -95,7 +94,12 @@ export async function readSpreadsheet(file, table, problems) {
     return readRows(sheet, { file: file.relativePath, table, problems });
   } catch (error) {
     if (!(error instanceof InputError)) throw error;
-    problems.push({ file: file.relativePath, row: error.rowNumber, message: error.message });
+    problems.push({
+      file: file.relativePath,
+      row: error.rowNumber,
+      message: error.message,
+      isLimit: error instanceof LimitError,
+    });
     return undefined;
   }
 }
