@@ -105,7 +105,7 @@ test('downloads', async ({ app, page }) => {
   await app.press('Download');
   await app.press('Back');
   await app.pressTab('Downloads');
-  await expect(app.getByText(/^[1-9].* of /)).toBeVisible();
+  await expect(app.getByText(/^[1-9][\d.]* [KM]B of /)).toBeVisible();
   await app.captureState('downloads-mixed');
 
   await app.control('setNetworkType', 'cellular');

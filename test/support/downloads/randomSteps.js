@@ -48,12 +48,17 @@ const STEPS = {
   allowCellular: { weight: 1, run: ({ app }, { slug }) => void app.downloads.allowCellular(slug) },
   setLanguage: { weight: 1, run: ({ app }, { language }) => void app.preferences.update({ language }) },
   refreshCatalogue: { weight: 1, run: ({ app }) => void app.catalogue.refresh() },
-  advance: { weight: 8, run: advance },
+  advance: { weight: 6, run: advance },
+  settle: { weight: 4, run: (context) => advance(context, { count: Infinity }) },
   publish: {
-    weight: 3,
+    weight: 4,
     run: ({ app, history }, { slug, flag }) => app.server.publish(history.revise(slug), { prune: flag }),
   },
-  addFault: { weight: 3, run: ({ app }, { fault, count }) => app.server.addFault('/sites/', FAULTS[fault], { count }) },
+  addFault: {
+    weight: 5,
+    run: ({ app }, { urlPart, fault, faultCount }) =>
+      app.server.addFault(urlPart, FAULTS[fault], { count: faultCount }),
+  },
   setNetworkType: { weight: 2, run: ({ app }, { networkType }) => app.controls.setState({ networkType }) },
   setAppActive: { weight: 1, run: ({ app }, { flag }) => app.controls.setState({ isAppActive: flag }) },
   setDiskFull: { weight: 1, run: ({ app }, { flag }) => app.controls.setState({ freeSpaceBytes: flag ? 0 : 1e9 }) },
@@ -68,6 +73,8 @@ export const stepArbitrary = fc.record({
   language: fc.constantFrom('en', 'fr', 'gsl'),
   networkType: fc.constantFrom('wifi', 'wifi', 'cellular', 'none'),
   fault: fc.constantFrom(...Object.keys(FAULTS)),
+  urlPart: fc.constantFrom('/files/', '/files/', '.m4a', 'manifest.json'),
+  faultCount: fc.integer({ min: 1, max: 8 }),
   count: fc.integer({ min: 1, max: 40 }),
   flag: fc.boolean(),
 });

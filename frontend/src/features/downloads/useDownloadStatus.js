@@ -21,6 +21,9 @@ const PRESENTATIONS = {
   insufficient_space: { icon: 'alert-circle-outline', color: 'danger', actionKey: 'common.retry' },
 };
 
+// Freeing the amount that is shown must be enough.
+const roundUpToMegabytes = (bytes) => Math.ceil(bytes / 1e6) * 1e6;
+
 /** How a site's download is presented: { record, status, icon, color, title, hint, action }. */
 export function useDownloadStatus(slug) {
   const { t } = useTranslation();
@@ -38,7 +41,10 @@ export function useDownloadStatus(slug) {
     icon,
     color,
     title: t(`download_status.${status}`, { inLanguage }),
-    hint: status === 'ready' ? null : t(`download_hint.${status}`, { size: formatBytes(record.shortfallBytes) }),
+    hint:
+      status === 'ready'
+        ? null
+        : t(`download_hint.${status}`, { size: formatBytes(roundUpToMegabytes(record.shortfallBytes)) }),
     action: actionKey ? { label: t(actionKey, { inLanguage }), onPress: () => runAction(slug) } : null,
   };
 }
