@@ -96,7 +96,7 @@ test('overview after a language switch', async ({ app }) => {
 
 test('downloads', async ({ app, page }) => {
   await app.open('/downloads');
-  await expect(app.getByText('Download a site before you go')).toBeVisible();
+  await expect(app.getByText('Download before you go')).toBeVisible();
   await app.captureState('downloads-empty');
 
   await app.download(ACROPOLIS);

@@ -1,13 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-const TAG = 'downloads';
+/** The screen stays awake while any tag is active. */
+export function createKeepAwake(tag = 'downloads') {
+  // Android rejects both calls while the app has no activity.
+  const logFailure = (error) => console.warn(`Could not change keep-awake tag "${tag}"`, error);
 
-// Android rejects both calls while the app has no activity.
-const logFailure = (error) => console.warn(`Could not change keep-awake tag "${TAG}"`, error);
-
-export function createKeepAwake() {
   return {
-    activate: () => activateKeepAwakeAsync(TAG).catch(logFailure),
-    deactivate: () => deactivateKeepAwake(TAG).catch(logFailure),
+    activate: () => activateKeepAwakeAsync(tag).catch(logFailure),
+    deactivate: () => deactivateKeepAwake(tag).catch(logFailure),
   };
 }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinLabels } from '../../common/joinLabels';
 import { getSiteHref } from '../../common/navigation';
@@ -13,10 +12,10 @@ import { DownloadProgress } from '../../features/downloads/components/DownloadPr
 import { RemoveDownloadButton } from '../../features/downloads/components/RemoveDownloadButton';
 import { hasProgressBar } from '../../features/downloads/downloadRecord';
 import { useDownloadStatus } from '../../features/downloads/useDownloadStatus';
-import { usePendingBytes } from '../../features/downloads/usePendingBytes';
 import { useFileUris } from '../../features/points/useFileUris';
 import { useLocalize } from '../../features/preferences/usePreference';
-import { colors, layout, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
+import { RowAction } from './RowAction';
 
 const THUMBNAIL_SIZE = 72;
 
@@ -27,6 +26,7 @@ export function DownloadRow({ site, onDelete }) {
   const { record, status, icon, color, title, hint, action } = useDownloadStatus(slug);
   const { formatBytes } = useFormatters();
   const size = formatBytes(record.isInstalled ? record.installedBytes : record.bytesTotal);
+  const showsTitle = status !== 'downloading' || record.bytesTotal === 0;
   const explanation = status === 'insufficient_space' && hint;
 
   return (
@@ -46,7 +46,7 @@ export function DownloadRow({ site, onDelete }) {
           <View style={styles.summary}>
             <Text variant="rowTitle">{name}</Text>
             {hasProgressBar(record) ? (
-              <DownloadProgress isCompact slug={slug} name={name} title={title} />
+              <DownloadProgress slug={slug} name={name} captionPrefix={showsTitle && title} />
             ) : (
               <View style={styles.status}>
                 <Icon name={icon} size={16} color={color} />
@@ -72,25 +72,6 @@ export function DownloadRow({ site, onDelete }) {
   );
 }
 
-function RowAction({ slug, name, action }) {
-  const { t } = useTranslation();
-  const { formatBytes } = useFormatters();
-  const pendingBytes = usePendingBytes(slug);
-  const pendingSize = pendingBytes > 0 && t('download.pending_size', { size: formatBytes(pendingBytes) });
-  return (
-    <Touchable aria-label={joinLabels(action.label, name, pendingSize)} onPress={action.onPress} style={styles.action}>
-      <Text variant="bodyBold" color="primary" style={styles.statusText}>
-        {action.label}
-      </Text>
-      {pendingSize && (
-        <Text variant="caption" color="textMuted">
-          {pendingSize}
-        </Text>
-      )}
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { padding: 0 },
   row: { paddingRight: spacing.sm, flexDirection: 'row', alignItems: 'center' },
@@ -106,17 +87,4 @@ const styles = StyleSheet.create({
   summary: { flex: 1, gap: 2 },
   status: { flexDirection: 'row', gap: spacing.xs },
   statusText: { flexShrink: 1 },
-  action: {
-    minHeight: layout.touchTarget,
-    marginHorizontal: spacing.md,
-    padding: spacing.xs,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
 });

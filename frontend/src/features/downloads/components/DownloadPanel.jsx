@@ -28,7 +28,7 @@ export function DownloadPanel({ slug, onDelete }) {
         {!showsProgress && <Icon name={icon} color={color} />}
         <View style={styles.summary}>
           {showsProgress ? (
-            <DownloadProgress slug={slug} name={name} title={title} />
+            <DownloadProgress slug={slug} name={name} heading={title} />
           ) : (
             <Text variant="bodyBold" color={record.state === 'failed' ? 'danger' : 'text'}>
               {title}
