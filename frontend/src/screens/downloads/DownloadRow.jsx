@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinLabels } from '../../common/joinLabels';
 import { getSiteHref } from '../../common/navigation';
 import { useFormatters } from '../../common/useFormatters';
@@ -18,6 +18,8 @@ import { radii, spacing } from '../../theme';
 import { RowAction } from './RowAction';
 
 const THUMBNAIL_SIZE = 72;
+// In a narrower window, or with larger text, a long word of the name does not fit beside the thumbnail.
+const MIN_THUMBNAIL_WINDOW_WIDTH = 350;
 
 export function DownloadRow({ site, onDelete }) {
   const { slug } = site;
@@ -26,6 +28,8 @@ export function DownloadRow({ site, onDelete }) {
   const { record, status, icon, color, title, hint, action } = useDownloadStatus(slug);
   const { formatBytes } = useFormatters();
   const size = formatBytes(record.isInstalled ? record.installedBytes : record.bytesTotal);
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnail = width / Math.max(1, fontScale) >= MIN_THUMBNAIL_WINDOW_WIDTH;
   const showsTitle = status !== 'downloading' || record.bytesTotal === 0;
   const explanation = status === 'insufficient_space' && hint;
 
@@ -36,13 +40,15 @@ export function DownloadRow({ site, onDelete }) {
           role="link"
           aria-label={joinLabels(name, title, size, explanation)}
           onPress={() => router.push(getSiteHref(slug))}
-          style={styles.link}
+          style={[styles.link, !hasThumbnail && styles.textOnly]}
         >
-          <ContentImage
-            uri={getImageUri(site.coverThumbnailKey)}
-            placeholder={site.coverPlaceholder}
-            style={styles.thumbnail}
-          />
+          {hasThumbnail && (
+            <ContentImage
+              uri={getImageUri(site.coverThumbnailKey)}
+              placeholder={site.coverPlaceholder}
+              style={styles.thumbnail}
+            />
+          )}
           <View style={styles.summary}>
             <Text variant="rowTitle">{name}</Text>
             {hasProgressBar(record) ? (
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  textOnly: { paddingLeft: spacing.lg },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
   summary: { flex: 1, gap: 2 },
   status: { flexDirection: 'row', gap: spacing.xs },

@@ -30,7 +30,8 @@ const styles = StyleSheet.create({
   action: {
     minHeight: layout.touchTarget,
     marginHorizontal: spacing.md,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
