@@ -6,6 +6,7 @@ import { createDownloads } from './features/downloads/createDownloads';
 import { createHistory } from './features/history/createHistory';
 import { createPlayer } from './features/player/createPlayer';
 import { createSiteContent } from './features/points/createSiteContent';
+import { createPostcards } from './features/postcards/createPostcards';
 import { createLocalization } from './features/preferences/createLocalization';
 import { createPreferences } from './features/preferences/createPreferences';
 import { createTours } from './features/tours/createTours';
@@ -32,11 +33,12 @@ export function createServices(adapters, timing = {}) {
   });
   const siteContent = createSiteContent({ fileStorage, contentClient, downloads });
   const tours = createTours({ keyValueStorage });
+  const postcards = createPostcards(adapters);
 
   /** Reads the stored state. It never waits for the network. */
   async function hydrate() {
     await Promise.all(
-      [preferences, connectivity, catalogue, downloads, history, tours].map((store) => store.hydrate()),
+      [preferences, connectivity, catalogue, downloads, history, tours, postcards].map((store) => store.hydrate()),
     );
   }
 
@@ -44,6 +46,7 @@ export function createServices(adapters, timing = {}) {
   function start() {
     catalogue.refresh();
     downloads.start();
+    postcards.removeOrphans();
     const stopAnnouncing = announceDownloadResults({
       downloads,
       i18n: localization.i18n,
@@ -58,6 +61,7 @@ export function createServices(adapters, timing = {}) {
 
   return {
     adapters,
+    timing,
     ...localization,
     preferences,
     contentClient,
@@ -68,6 +72,7 @@ export function createServices(adapters, timing = {}) {
     history,
     player,
     tours,
+    postcards,
     hydrate,
     start,
   };

@@ -11,9 +11,11 @@ function splitSeconds(totalSeconds) {
 
 /** Formats quantities for one language; t is that language's translation function. */
 export function createFormatters(language, t) {
-  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
-  const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
-  const dateFormat = new Intl.DateTimeFormat(language, { day: 'numeric', month: 'long', year: 'numeric' });
+  // The English interface is British, with the day before the month.
+  const locale = language === 'en' ? 'en-GB' : language;
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
+  const dateFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'long', year: 'numeric' });
 
   const formatNumber = (value) => numberFormat.format(value);
   const formatQuantity = (key, value) =>

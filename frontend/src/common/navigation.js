@@ -23,3 +23,12 @@ export function goBack() {
 export function getScannerHref(slug) {
   return `/scan?slug=${slug}`;
 }
+
+export function getPostcardEditorHref(slug, code) {
+  return `/postcard/new?slug=${slug}&code=${code}`;
+}
+
+/** True for the navigation action of a Back button, a swipe or Android's Back key. */
+export function isBackAction({ type }) {
+  return type === 'GO_BACK' || type === 'POP';
+}

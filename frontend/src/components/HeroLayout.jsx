@@ -29,7 +29,10 @@ export function HeroLayout({ background, toolbarButtons, bottomInset, footer, ch
   const toolbarHeight = useToolbarHeight();
   const opaqueOffset = Math.max(useHeroHeight() - toolbarHeight - FADE_DISTANCE, FADE_DISTANCE);
   const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    // A covered screen has no size and reports an offset of 0.
+    if (layoutMeasurement.height > 0) scrollOffset.set(contentOffset.y);
+  });
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), [opaqueOffset - FADE_DISTANCE, opaqueOffset], [0, 1], 'clamp'),
   }));

@@ -6,8 +6,8 @@ import { colors, spacing } from '../theme';
 export function Scrim({ style, children }) {
   return (
     <LinearGradient
-      colors={[colors.surfaceInverseTransparent, colors.backdrop, colors.scrimStrong]}
-      locations={[0, 0.4, 1]}
+      colors={[colors.surfaceInverseTransparent, colors.scrimLight, colors.scrimStrong]}
+      locations={[0, 0.38, 1]}
       style={[styles.scrim, style]}
     >
       {children}

@@ -5,6 +5,7 @@ export const colors = {
   surfaceInverse: '#1A1108',
   surfaceInverseRaised: '#30271E',
   surfaceInverseTransparent: 'rgba(26, 17, 8, 0)',
+  scrimLight: 'rgba(26, 17, 8, 0.58)',
   scrim: 'rgba(26, 17, 8, 0.72)',
   scrimStrong: 'rgba(26, 17, 8, 0.9)',
   backdrop: 'rgba(26, 17, 8, 0.5)',

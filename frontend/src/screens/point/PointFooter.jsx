@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getPointHref, getTourHref } from '../../common/navigation';
+import { getPointHref, getPostcardEditorHref, getTourHref } from '../../common/navigation';
 import { useServices } from '../../common/ServicesContext';
 import { Button } from '../../components/Button';
 import { getAdjacentPoints } from '../../features/points/pointRules';
@@ -47,7 +47,7 @@ export function PointFooter({ point, details, activeTour }) {
           icon={hasRoomForIcon ? 'postage-stamp' : undefined}
           label={t('point.make_postcard')}
           maxFontScale={MAX_FONT_SCALE}
-          onPress={() => router.push(`/postcard/new?slug=${point.siteId}&code=${point.code}`)}
+          onPress={() => router.push(getPostcardEditorHref(point.siteId, point.code))}
           style={styles.postcard}
         />
         {nextPoint && (

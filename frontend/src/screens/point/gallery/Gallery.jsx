@@ -3,7 +3,7 @@ import { useHeroHeight, useToolbarHeight } from '../../../components/HeroLayout'
 import { Logo } from '../../../components/Logo';
 import { colors, radii } from '../../../theme';
 import { ImageCarousel } from './ImageCarousel';
-import { usePointImages } from './usePointImages';
+import { usePointImages } from '../../../features/points/usePointImages';
 
 /** The top of the Point screen. The sheet covers its lower edge. */
 export function HeroGallery({ point, details }) {

@@ -1,13 +1,14 @@
-import { useFileUris } from '../../../features/points/useFileUris';
-import { useLocalize } from '../../../features/preferences/usePreference';
+import { useFileUris } from './useFileUris';
+import { useLocalize } from '../preferences/usePreference';
 
-/** The point's images as { uri, placeholder, altText, credit, isReachable }. The title stands in for missing alt text. */
+/** The point's images as { imageKey, uri, placeholder, altText, credit, isReachable }. */
 export function usePointImages(point, details) {
   const localize = useLocalize();
   const { getImageUri, getMediaUri } = useFileUris(point.siteId);
   return point.imageKeys.map((imageKey) => {
     const { placeholder, altTexts = {}, credit } = details.images[imageKey] ?? {};
     return {
+      imageKey,
       uri: getImageUri(imageKey),
       placeholder,
       altText: localize(altTexts) ?? localize(point.titles),

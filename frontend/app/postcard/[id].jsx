@@ -1,0 +1,1 @@
+export { PostcardScreen as default } from '../../src/screens/postcard/PostcardScreen';

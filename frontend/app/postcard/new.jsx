@@ -1,0 +1,1 @@
+export { PostcardEditorScreen as default } from '../../src/screens/postcard-editor/PostcardEditorScreen';

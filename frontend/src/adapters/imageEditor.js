@@ -1,0 +1,42 @@
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+const JPEG_QUALITY = 0.92;
+
+/** Re-encoding drops all metadata. The result, { uri, width, height }, is a temporary file. */
+async function saveAsJpeg(context) {
+  try {
+    const image = await context.renderAsync();
+    try {
+      return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    } finally {
+      image.release();
+    }
+  } finally {
+    context.release();
+  }
+}
+
+/** An upright copy of a local or remote image, at most maxSide pixels on its longer side. */
+async function normalize(uri, maxSide) {
+  // expo-image applies the EXIF orientation and downsamples while decoding, so a 48-megapixel photo fits in memory.
+  const image = await Image.loadAsync({ uri }, { maxWidth: maxSide, maxHeight: maxSide });
+  try {
+    const context = ImageManipulator.manipulate(image);
+    const longerSide = image.width > image.height ? 'width' : 'height';
+    return await saveAsJpeg(image[longerSide] > maxSide ? context.resize({ [longerSide]: maxSide }) : context);
+  } finally {
+    image.release();
+  }
+}
+
+export const imageEditor = {
+  normalize,
+  crop: (uri, rectangle, size) => saveAsJpeg(ImageManipulator.manipulate(uri).crop(rectangle).resize(size)),
+  resize: (uri, size) => saveAsJpeg(ImageManipulator.manipulate(uri).resize(size)),
+  removeTemporaryFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useServices } from '../../common/ServicesContext';
+
+export function usePostcards(selector) {
+  return useStore(useServices().postcards, selector);
+}
