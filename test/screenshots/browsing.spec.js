@@ -131,3 +131,15 @@ test('unknown route', async ({ app }) => {
   await expect(app.getByText('This page does not exist')).toBeVisible();
   await app.captureState('unknown-route');
 });
+
+test('unexpected error', async ({ app, page }) => {
+  await app.open();
+  // Search calls this method while it renders.
+  await page.evaluate(() => delete String.prototype.normalize);
+  await app.getByRole('searchbox').fill('a');
+  await expect(app.getByText('Something went wrong')).toBeVisible();
+  await app.captureState('unexpected-error');
+
+  await app.press('Explore sites');
+  await expect(app.getByText('Explore Greece')).toBeVisible();
+});

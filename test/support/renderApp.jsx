@@ -5,7 +5,7 @@ import { AppProviders } from '../../frontend/src/AppProviders';
 import { createTestPhone } from './createTestPhone';
 import { startFakeContentServer } from './fakeContentServer';
 
-const TIMING = { retryDelaysMs: [1, 1, 1] };
+const TIMING = { retryDelaysMs: [1, 1, 1], mapLoadTimeoutMs: 500 };
 const runningApps = [];
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -65,7 +65,10 @@ export async function renderApp({
 /** Waits for the control with this accessible name and presses it. */
 export async function press(name, role = 'button') {
   const [control] = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not returned, because it can wait for the test's next step.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export function pressTab(name) {

@@ -13,13 +13,12 @@ export default async function setUpPreview() {
   const parentDirectory = path.join(ROOT_DIRECTORY, 'dev/.expo');
   mkdirSync(parentDirectory, { recursive: true });
   const workDirectory = mkdtempSync(path.join(parentDirectory, 'browser-tests-'));
-  const { PREVIEW_DIRECTORY, CONTENT_DIRECTORY } = process.env;
-  const previewDirectory = PREVIEW_DIRECTORY ?? path.join(workDirectory, 'preview');
-  const contentDirectory = CONTENT_DIRECTORY ?? path.join(workDirectory, 'content');
+  const previewDirectory = process.env.PREVIEW_DIRECTORY ?? path.join(workDirectory, 'preview');
+  const contentDirectory = process.env.CONTENT_DIRECTORY ?? path.join(workDirectory, 'content');
 
   await Promise.all([
-    PREVIEW_DIRECTORY ?? exportPreview(previewDirectory),
-    CONTENT_DIRECTORY ??
+    process.env.PREVIEW_DIRECTORY ?? exportPreview(previewDirectory),
+    process.env.CONTENT_DIRECTORY ??
       publish({ sourceDirectory: path.join(ROOT_DIRECTORY, 'dev/content'), outputDirectory: contentDirectory }),
   ]);
   const server = await startPreviewServer({ previewDirectory, contentDirectory });

@@ -7,8 +7,8 @@ import { exportBundle } from '../../../dev/exportBundle.mjs';
 // A relative content URL lets one export run on any port.
 const CONTENT_PATH = '/content';
 
-export function exportPreview(outputDirectory) {
-  return exportBundle('dev', ['--platform', 'web', '--output-dir', outputDirectory], {
+export function exportPreview(outputDirectory, extraArgs = []) {
+  return exportBundle('dev', ['--platform', 'web', '--output-dir', outputDirectory, ...extraArgs], {
     env: { EXPO_PUBLIC_CONTENT_URL: CONTENT_PATH },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
