@@ -16,6 +16,8 @@ export function VideoSurface({ ref, uri, isSilent, rate, startSeconds, shouldAut
     newPlayer.muted = isSilent;
     newPlayer.loop = isSilent;
     newPlayer.audioMixingMode = isSilent ? 'mixWithOthers' : 'doNotMix';
+    // Android's default is false.
+    newPlayer.preservesPitch = true;
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   });
 
@@ -36,15 +38,22 @@ export function VideoSurface({ ref, uri, isSilent, rate, startSeconds, shouldAut
     if (shouldAutoplay) player.play();
   }
 
-  // A local file can be ready before the listener below is attached.
-  const reportInitialStatus = useEffectEvent(() => player.status === 'readyToPlay' && handleStatus(player));
+  function handleTimeUpdate({ currentTime }) {
+    // Android reports position 0 while it loads, which would replace the caller's startSeconds.
+    if (hasStartedRef.current) onChange({ positionSeconds: currentTime });
+  }
+
+  // A local file can be ready, or fail, before the listener below is attached.
+  const reportInitialStatus = useEffectEvent(() => {
+    if (player.status === 'readyToPlay' || player.status === 'error') handleStatus(player);
+  });
   useEffect(() => {
     reportInitialStatus();
   }, []);
 
   useEventListener(player, 'statusChange', handleStatus);
   useEventListener(player, 'playingChange', ({ isPlaying }) => onChange({ isPlaying }));
-  useEventListener(player, 'timeUpdate', ({ currentTime }) => onChange({ positionSeconds: currentTime }));
+  useEventListener(player, 'timeUpdate', handleTimeUpdate);
   useEventListener(player, 'playToEnd', () => onChange({ hasEnded: true }));
 
   return (

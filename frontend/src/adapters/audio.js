@@ -10,14 +10,23 @@ const NEW_SOURCE_MAX_SECONDS = 0.5;
 /** Reports { status, positionSeconds }, where status is 'buffering', 'playing', 'paused', 'finished' or 'error'. */
 export function createAudio() {
   const player = createAudioPlayer(null, { keepAudioSessionActive: true, updateInterval: UPDATE_INTERVAL_MS });
+  const listeners = new Set();
   let isLockScreenActive = false;
   let isPlayRequested = false;
   let isStarting = false;
   let pendingStartSeconds = null;
+  let pendingSeek = null;
   let rate = 1;
 
-  // iOS otherwise seeks to the nearest convenient position.
-  const seekExactly = (seconds) => player.seekTo(seconds, 0, 0);
+  const emitStatus = (status) => listeners.forEach((listener) => listener(status));
+
+  async function seekExactly(seconds) {
+    const request = { seconds };
+    pendingSeek = request;
+    // Without tolerances, iOS seeks to the nearest convenient position.
+    await player.seekTo(seconds, 0, 0);
+    if (pendingSeek === request) pendingSeek = null;
+  }
 
   function showOnLockScreen(metadata) {
     // Each activation adds iOS remote-command handlers that are never removed.
@@ -40,6 +49,7 @@ export function createAudio() {
   function load({ uri, startSeconds, rate: initialRate, metadata }) {
     pause();
     pendingStartSeconds = startSeconds;
+    pendingSeek = null;
     player.replace({ uri });
     setRate(initialRate);
     showOnLockScreen(metadata);
@@ -50,7 +60,13 @@ export function createAudio() {
     isStarting = true;
     // expo-video rewrites the shared iOS audio session. A refused mode still leaves foreground playback.
     await setAudioModeAsync(AUDIO_MODE).catch((error) => console.warn('Could not set the audio mode', error));
-    if (isPlayRequested) player.play();
+    try {
+      if (isPlayRequested) player.play();
+    } catch {
+      // iOS throws when it cannot activate the audio session, as during a call.
+      pause();
+      emitStatus({ status: 'error' });
+    }
   }
 
   function seek(seconds) {
@@ -66,38 +82,43 @@ export function createAudio() {
   }
 
   /** Returns null for an event that says nothing about the current source. */
-  function translateStatus({ error, isLoaded, isBuffering, playing, didJustFinish, currentTime, playbackRate }) {
-    if (error) return { status: 'error' };
+  function translateStatus(event) {
+    if (event.error) return { status: 'error' };
 
-    let positionSeconds = currentTime;
     if (pendingStartSeconds !== null) {
       // Events of the previous source can still arrive; the new one first reports itself loaded at its start.
-      if (!isLoaded || currentTime > NEW_SOURCE_MAX_SECONDS) return null;
-      positionSeconds = pendingStartSeconds;
+      if (!event.isLoaded || event.currentTime > NEW_SOURCE_MAX_SECONDS) return null;
+      if (pendingStartSeconds > 0) seekExactly(pendingStartSeconds);
       pendingStartSeconds = null;
-      if (positionSeconds > 0) seekExactly(positionSeconds);
     }
-    if (didJustFinish) {
+    if (event.didJustFinish) {
       pause();
       seekExactly(0);
       return { status: 'finished' };
     }
-    if (!playing)
-      return isStarting ? null : { status: isBuffering && isPlayRequested ? 'buffering' : 'paused', positionSeconds };
 
-    if (currentTime > 0) isStarting = false;
+    // Events carry the old position until a seek completes.
+    const positionSeconds = pendingSeek?.seconds ?? event.currentTime;
+    // While Android buffers, `playing` keeps its last value, even after a pause.
+    if (event.isBuffering) return { status: isPlayRequested ? 'buffering' : 'paused', positionSeconds };
+    if (!event.playing) return isStarting ? null : { status: 'paused', positionSeconds };
+    if (event.duration === 0) return { status: 'buffering', positionSeconds };
+
+    if (event.currentTime > 0) isStarting = false;
     // iOS resumes after a call with a plain play, which can reset the rate.
-    if (playbackRate !== rate) setRate(rate);
+    if (event.playbackRate !== rate) setRate(rate);
     return { status: 'playing', positionSeconds };
   }
 
   function subscribe(listener) {
-    const subscription = player.addListener('playbackStatusUpdate', (nativeStatus) => {
-      const status = translateStatus(nativeStatus);
-      if (status) listener(status);
-    });
-    return () => subscription.remove();
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   }
+
+  player.addListener('playbackStatusUpdate', (event) => {
+    const status = translateStatus(event);
+    if (status) emitStatus(status);
+  });
 
   return { load, play, pause, seek, setRate, stop, subscribe };
 }
