@@ -1,8 +1,12 @@
 // fixtures/stored-state/v1 is what release 1 leaves on a phone. Never edit it: every later release must open it.
 import fs from 'node:fs';
 import path from 'node:path';
+import { createHistory } from '../frontend/src/features/history/createHistory';
+import { createPostcards } from '../frontend/src/features/postcards/createPostcards';
+import { createTours } from '../frontend/src/features/tours/createTours';
 import storedValues from './fixtures/stored-state/v1/key-values.json';
 import { createDevice, startScenario } from './support/downloads';
+import { createMemoryKeyValueStorage } from './support/memoryKeyValueStorage';
 
 const DISK_DIRECTORY = path.join(__dirname, 'fixtures/stored-state/v1/disk');
 
@@ -47,4 +51,18 @@ test('keeps every file, partial ones included', async () => {
 
   expect(storedPaths).toContainEqual(expect.stringMatching(/\.part$/));
   expect(app.device.listFiles()).toEqual(storedPaths);
+});
+
+test.each([
+  ['history/v1', createHistory],
+  ['tours/v1', createTours],
+  ['postcards/v1', createPostcards],
+])('opens %s whole', async (key, createStore) => {
+  const keyValueStorage = createMemoryKeyValueStorage();
+  await keyValueStorage.setItem(key, JSON.stringify(storedValues[key]));
+  const store = createStore({ keyValueStorage });
+
+  await store.hydrate();
+
+  expect(store.getState()).toEqual(storedValues[key]);
 });

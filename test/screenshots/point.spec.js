@@ -40,7 +40,10 @@ test('point whose media fail', async ({ app, page }) => {
   await app.press('Play video');
   await expect(app.getByText('The audio could not be played.')).toBeVisible();
   await expect(app.getByText('The video could not be played.')).toBeVisible();
-  await app.getByText('This picture could not be loaded.').first().scrollIntoViewIfNeeded();
+  await app
+    .getByText('This picture could not be loaded.')
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'end' }));
   await app.captureState('point-media-error');
 });
 

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, spacing } from '../theme';
 import { BackButton } from './BackButton';
 import { Screen } from './Screen';
+import { Text } from './Text';
 
 const HERO_WINDOW_FRACTION = 0.42;
 const TOOLBAR_HEIGHT = layout.touchTarget + 2 * spacing.sm;
@@ -25,7 +26,7 @@ export function useToolbarHeight() {
 }
 
 /** A scrolling page that starts with an image, under a toolbar that turns opaque as the image leaves. */
-export function HeroLayout({ background, toolbarButtons, bottomInset, footer, children }) {
+export function HeroLayout({ title, background, toolbarButtons, bottomInset, footer, children }) {
   const toolbarHeight = useToolbarHeight();
   const opaqueOffset = Math.max(useHeroHeight() - toolbarHeight - FADE_DISTANCE, FADE_DISTANCE);
   const scrollOffset = useSharedValue(0);
@@ -43,7 +44,12 @@ export function HeroLayout({ background, toolbarButtons, bottomInset, footer, ch
         <LinearGradient colors={[colors.backdrop, colors.surfaceInverseTransparent]} style={styles.toolbarLayer} />
         <Animated.View style={[styles.toolbarLayer, styles.toolbarFill, fadeStyle]} />
         <View style={styles.buttons}>
-          <BackButton variant="scrim" style={styles.back} />
+          <BackButton variant="scrim" />
+          <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
+            <Text variant="rowTitle" color="textInverse" numberOfLines={2} maxFontSizeMultiplier={1}>
+              {title}
+            </Text>
+          </Animated.View>
           {toolbarButtons}
         </View>
       </View>
@@ -81,5 +87,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  back: { marginRight: 'auto' },
+  title: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
 });

@@ -16,16 +16,19 @@ export function limitCaption(text, previousCaption) {
   return isTypedPastLimit ? previousCaption : graphemes.slice(0, MAX_CAPTION_LENGTH).join('');
 }
 
-// From here on Unicode holds symbols, Chinese and emoji, which are about twice as wide as a letter.
+// From this code point on, Unicode holds symbols, Chinese and emoji.
 const FIRST_WIDE_CODE_POINT = 0x2190;
+
+/** An estimate in lowercase letters. */
+function getGraphemeWidth(grapheme) {
+  if (grapheme.codePointAt(0) >= FIRST_WIDE_CODE_POINT) return 2;
+  return grapheme === grapheme.toLowerCase() ? 1 : 1.5;
+}
 
 /** A factor for the caption's font size, which keeps the longest caption to a few lines. */
 export function getCaptionScale(caption) {
-  const width = [...splitGraphemes(caption)].reduce(
-    (total, grapheme) => total + (grapheme.codePointAt(0) >= FIRST_WIDE_CODE_POINT ? 2 : 1),
-    0,
-  );
-  if (width <= 28) return 1;
-  if (width <= 80) return 0.78;
+  const width = [...splitGraphemes(caption)].reduce((total, grapheme) => total + getGraphemeWidth(grapheme), 0);
+  if (width <= 30) return 1;
+  if (width <= 90) return 0.76;
   return 0.58;
 }

@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useRememberSite } from '../../features/points/useRememberSite';
 import { LanguageButton } from '../../features/preferences/components/LanguageButton';
-import { useLanguage } from '../../features/preferences/usePreference';
+import { useLanguage, useLocalize } from '../../features/preferences/usePreference';
 import { colors, layout, radii, spacing } from '../../theme';
 import { Narration } from './audio/Narration';
 import { FavouriteButton } from './FavouriteButton';
@@ -21,6 +21,7 @@ import { NarratedVideo, SignVideo } from './video/PointVideo';
 export function PointPage({ site, details, point, isAutoplayAllowed }) {
   const { t } = useTranslation();
   const isSignLanguage = useLanguage() === SIGN_LANGUAGE;
+  const title = useLocalize()(point.titles);
   const toolbarHeight = useToolbarHeight();
   const activeTour = usePointTour(point, details);
   const isSignVideoFirst = isSignLanguage && point.signVideoKey !== undefined;
@@ -29,6 +30,7 @@ export function PointPage({ site, details, point, isAutoplayAllowed }) {
 
   return (
     <HeroLayout
+      title={title}
       background="surface"
       bottomInset={spacing.xl}
       toolbarButtons={

@@ -30,7 +30,11 @@ export function SiteOverviewScreen() {
   const openingNotes = localize(site.openingNotes);
 
   return (
-    <HeroLayout toolbarButtons={<LanguageButton variant="scrim" />} bottomInset={dockHeight}>
+    <HeroLayout
+      title={localize(site.names)}
+      toolbarButtons={<LanguageButton variant="scrim" />}
+      bottomInset={dockHeight}
+    >
       <TitledHero
         uri={getImageUri(site.coverImageKey)}
         placeholder={site.coverPlaceholder}

@@ -60,7 +60,7 @@ function Tour({ site, details, tour }) {
   }
 
   return (
-    <HeroLayout bottomInset={insets.bottom + spacing.xl}>
+    <HeroLayout title={localize(tour.names)} bottomInset={insets.bottom + spacing.xl}>
       <TitledHero
         uri={getImageUri(site.coverImageKey)}
         placeholder={site.coverPlaceholder}

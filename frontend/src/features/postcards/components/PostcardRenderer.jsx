@@ -34,13 +34,16 @@ export function PostcardRenderer({ ref }) {
   useImperativeHandle(ref, () => ({ render }));
 
   if (!job) return null;
+
+  // A multiple of 3 makes both sides whole points, so no edge of the card is left partly covered.
+  const layoutWidth = Math.ceil(viewCapture.getLayoutWidth(POSTCARD_SIZE.width) / 3) * 3;
   return (
     <View aria-hidden testID="postcard-renderer" style={[StyleSheet.absoluteFill, styles.container]}>
       <PostcardCard
         {...job}
         ref={cardRef}
         imageSource={{ uri: fileStorage.getUri(job.card.imageUri) }}
-        width={viewCapture.getLayoutWidth(POSTCARD_SIZE.width)}
+        width={layoutWidth}
       />
       <View style={[StyleSheet.absoluteFill, styles.cover]} />
     </View>

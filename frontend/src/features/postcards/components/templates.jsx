@@ -29,6 +29,7 @@ function MeanderTemplate({ card, image, unit, width }) {
       <Scrim
         style={{
           marginTop: 'auto',
+          marginBottom: -unit,
           paddingTop: 36 * unit,
           paddingHorizontal: 16 * unit,
           paddingBottom: 11 * unit,
