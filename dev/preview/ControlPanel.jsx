@@ -3,10 +3,11 @@ import { useStore } from 'zustand';
 import { INITIAL_CONTROL_STATE } from '../fakes/controlState';
 
 const NETWORK_OPTIONS = { 'Wi-Fi': 'wifi', 'Mobile data': 'cellular', Offline: 'none' };
-const PERMISSION_OPTIONS = { Granted: 'granted', Denied: 'denied' };
+const PERMISSION_OPTIONS = { Granted: 'granted', Denied: 'denied', Blocked: 'blocked', Ask: 'undetermined' };
 const PERMISSION_LABELS = { camera: 'Camera', location: 'Location', photos: 'Photos' };
 const FREE_SPACE_OPTIONS = { Plenty: INITIAL_CONTROL_STATE.freeSpaceBytes, 'Almost full': 1000 };
-const SCREEN_READER_OPTIONS = { Off: false, On: true };
+const SWITCH_OPTIONS = { Off: false, On: true };
+const LIVE_MAP_OPTIONS = { 'No key': 'unconfigured', Loads: 'available', Fails: 'failing' };
 const POSITION_OPTIONS = {
   'No fix': null,
   Parthenon: { lat: 37.97165, lon: 23.7262, accuracy: 8 },
@@ -38,6 +39,13 @@ export function ControlPanel({ devControls }) {
           onChange={(status) => devControls.setPermission(name, status)}
         />
       ))}
+      <Choice
+        label="Location service"
+        options={SWITCH_OPTIONS}
+        value={state.isLocationEnabled}
+        onChange={devControls.setLocationEnabled}
+      />
+      <Choice label="Live map" options={LIVE_MAP_OPTIONS} value={state.liveMap} onChange={devControls.setLiveMap} />
       <Choice label="Position" options={POSITION_OPTIONS} value={state.position} onChange={devControls.setPosition} />
       <Choice
         label="Storage"
@@ -47,7 +55,7 @@ export function ControlPanel({ devControls }) {
       />
       <Choice
         label="Screen reader"
-        options={SCREEN_READER_OPTIONS}
+        options={SWITCH_OPTIONS}
         value={state.isScreenReaderEnabled}
         onChange={devControls.setScreenReaderEnabled}
       />
