@@ -22,7 +22,22 @@ async function readInstalledVersion(app) {
   return JSON.parse(await app.keyValueStorage.getItem('downloads/v1')).installed.delphi.site.contentVersion;
 }
 
-test('check 11: a site at version 3 shows as outdated in Downloads, and Update brings it to version 4', async () => {
+test('acceptance check 2: Download shows progress, ends as ready, and Downloads shows the size', async () => {
+  const app = await renderOverview();
+  const gate = createReplyGate();
+  app.server.addFault(audioKey, gate.fault);
+
+  await press(/^Download/);
+  await screen.findByText(/^Downloading… \d+%/);
+  gate.release();
+  await screen.findByText('Ready offline');
+
+  await press('Back');
+  await pressTab('Downloads');
+  expect(await screen.findByRole('link', { name: /Delphi · Ready offline · 2\sMB/ })).toBeOnTheScreen();
+});
+
+test('acceptance check 11: a site at version 3 shows as outdated in Downloads, and Update brings it to version 4', async () => {
   const app = await renderDownloadedSite();
   await app.relaunch('/');
   await screen.findByText('Offline');

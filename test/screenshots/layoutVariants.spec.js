@@ -23,15 +23,22 @@ const VARIANTS = [
  * up to the maxFontSizeMultiplier that it finds in the props of the React element.
  */
 function scaleTexts(fontScale) {
-  for (const element of document.querySelectorAll('[dir="auto"]:not([data-scaled])')) {
-    const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    const props = { ...fiber.return.return?.memoizedProps, ...fiber.return.memoizedProps };
-    const scale = props.allowFontScaling === false ? 1 : Math.min(fontScale, props.maxFontSizeMultiplier ?? Infinity);
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    Object.assign(element.style, {
-      fontSize: `${parseFloat(fontSize) * scale}px`,
-      lineHeight: `${parseFloat(lineHeight) * scale}px`,
-    });
+  function getTextProps(element) {
+    const props = {};
+    const hostFiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    for (let fiber = hostFiber.return; typeof fiber.type !== 'string'; fiber = fiber.return) {
+      props.allowFontScaling ??= fiber.memoizedProps?.allowFontScaling;
+      props.maxFontSizeMultiplier ??= fiber.memoizedProps?.maxFontSizeMultiplier;
+    }
+    return props;
+  }
+
+  for (const element of document.querySelectorAll(':is([dir="auto"], span[class]):not([data-scaled])')) {
+    const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = getTextProps(element);
+    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+    const style = getComputedStyle(element);
+    for (const property of ['lineHeight', 'fontSize'])
+      element.style[property] = `${parseFloat(style[property]) * scale}px`;
     element.dataset.scaled = 'true';
   }
 }

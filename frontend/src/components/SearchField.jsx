@@ -14,6 +14,7 @@ export function SearchField({ label, value, onChangeText }) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={1.25}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

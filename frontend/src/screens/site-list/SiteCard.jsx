@@ -33,7 +33,7 @@ export const SiteCard = memo(function SiteCard({ site, style }) {
         <Text variant="heading" color="textInverse">
           {localize(site.names)}
         </Text>
-        <Text variant="captionBold" color="textInverse">
+        <Text variant="captionBold" maxFontSizeMultiplier={1.5} color="textInverse">
           {joinLabels(
             t(`site_types.${site.type}`),
             getRegionLabel(site.region, t),

@@ -9,6 +9,8 @@ import { getTotalDurationSeconds } from '../../features/points/pointRules';
 import { useLanguage } from '../../features/preferences/usePreference';
 import { spacing } from '../../theme';
 
+const MAX_FONT_SCALE = 1.35;
+
 /** details is undefined while the points are not loaded. */
 export function SiteStats({ site, details }) {
   const { t } = useTranslation();
@@ -37,10 +39,10 @@ function Stat({ icon, value, label }) {
   return (
     <Card accessible style={styles.stat}>
       <Icon name={icon} size={20} color="accentText" />
-      <Text variant="rowTitle" style={styles.value}>
+      <Text variant="rowTitle" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
         {value}
       </Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </Card>
@@ -48,7 +50,7 @@ function Stat({ icon, value, label }) {
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  stat: { flexGrow: 1, minWidth: '28%', padding: spacing.md },
+  stats: { flexDirection: 'row', gap: 10 },
+  stat: { flex: 1, padding: spacing.md, paddingRight: spacing.xs },
   value: { marginTop: spacing.xs },
 });
