@@ -13,17 +13,18 @@ const MAX_LARGE_COPY_COUNT = 2;
  * gains nothing from more cores, so large copies have a lower limit.
  */
 function runInParallel(assets, concurrency, runTask) {
-  const limitAll = pLimit(concurrency);
   const limitLargeCopies = pLimit(MAX_LARGE_COPY_COUNT);
   const isLarge = (asset) => asset.file.sizeBytes > LARGE_FILE_BYTES;
+  // The workers share one iterator, because a queued promise for each of 80,000 files is a large part of the heap.
+  const queue = assets.toSorted((first, second) => isLarge(second) - isLarge(first)).values();
 
-  const tasks = assets
-    .toSorted((first, second) => isLarge(second) - isLarge(first))
-    .map((asset) => {
-      const queueTask = () => limitAll(runTask, asset);
-      return isLarge(asset) && isCopied(asset.converterName) ? limitLargeCopies(queueTask) : queueTask();
-    });
-  return Promise.all(tasks);
+  async function runWorker() {
+    for (const asset of queue) {
+      await (isLarge(asset) && isCopied(asset.converterName) ? limitLargeCopies(runTask, asset) : runTask(asset));
+    }
+  }
+
+  return Promise.all(Array.from({ length: concurrency }, runWorker));
 }
 
 /** Runs processAsset on every asset and returns the problems. Any other error is thrown once nothing is running. */

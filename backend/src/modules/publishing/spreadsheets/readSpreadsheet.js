@@ -51,7 +51,9 @@ function isFilled(cell) {
 }
 
 function cleanCell(cell) {
-  return typeof cell === 'string' ? cell.replace(/\r\n?/g, '\n').trim().normalize('NFC') : cell;
+  if (typeof cell !== 'string') return cell;
+  // A parsed cell is a slice that keeps the whole file's text in memory, so it is copied.
+  return structuredClone(cell.replace(/\r\n?/g, '\n').trim().normalize('NFC'));
 }
 
 function createRow({ file, number, cells, names, table, problems }) {
