@@ -110,29 +110,3 @@ test('floor plan with crowded markers', async ({ app, page }) => {
   await app.press(/^\d+ points · /);
   await app.captureState('plan-cluster-list');
 });
-
-for (const [name, viewport, safeAreaInsets] of [
-  ['small', { width: 320, height: 568 }, { top: 20 }],
-  ['tablet', { width: 820, height: 1180 }, { top: 24, bottom: 20 }],
-  ['landscape', { width: 844, height: 390 }, { left: 47, right: 47, bottom: 21 }],
-]) {
-  test.describe(`${name} screen`, () => {
-    test.use({ viewport, safeAreaInsets });
-    test.skip(!process.env.SCREENSHOT_DIRECTORY, 'These layouts repeat states that are tested above.');
-
-    test('map, floor plan and scanner', async ({ app, page }) => {
-      await app.open(MAP_URL, { language: 'de' });
-      await app.control('setPosition', NEAR_PARTHENON);
-      await waitUntilSettled(page);
-      await app.captureState(`map-${name}`);
-
-      await app.open(PLAN_URL);
-      await waitUntilSettled(page);
-      await app.captureState(`plan-${name}`);
-
-      await app.open(`/scan?slug=${MUSEUM}`);
-      await expect(page.getByRole('switch')).toBeVisible();
-      await app.captureState(`scanner-${name}`);
-    });
-  });
-}

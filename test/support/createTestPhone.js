@@ -4,8 +4,12 @@ import path from 'node:path';
 import { createStore } from 'zustand/vanilla';
 import { INITIAL_CONTROL_STATE } from '../../dev/fakes/controlState';
 import { createFakeDevice } from '../../dev/fakes/device';
+import { createFakeLocation } from '../../dev/fakes/location';
+import { createFakeMap } from '../../dev/fakes/mapView';
 import { createFakeNetwork } from '../../dev/fakes/network';
+import { createFakeQrCamera } from '../../dev/fakes/qrCamera';
 import { createFakeAudio } from './fakeAudio';
+import { createFakePostcardAdapters } from './fakePostcardAdapters';
 import { FakeVideoSurface } from './FakeVideoSurface';
 import { createMemoryKeyValueStorage } from './memoryKeyValueStorage';
 import { createNodeFileStorage } from './nodeFileStorage';
@@ -27,11 +31,15 @@ export function createTestPhone({ contentUrl, controlState }) {
   function createAdapters() {
     return {
       ...createFakeDevice({ controls }),
+      ...createFakePostcardAdapters({ controls }),
       contentUrl,
       deviceLanguages: ['en'],
       keyValueStorage,
       fileStorage: createNodeFileStorage({ rootDirectory, controls }),
       network: createFakeNetwork({ controls }),
+      location: createFakeLocation({ controls }),
+      qrCamera: createFakeQrCamera({ controls }),
+      ...createFakeMap({ controls }),
       audio: createFakeAudio(),
       VideoSurface: FakeVideoSurface,
       appState,

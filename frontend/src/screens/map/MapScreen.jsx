@@ -28,7 +28,8 @@ function MapOrPlan({ site, details }) {
 
   const openPoints = useCallback((points) => {
     setClusterPoints(points.length > 1 ? points : null);
-    if (points.length === 1) router.push(getPointHref(points[0].siteId, points[0].code));
+    // Unlike push, navigate opens one screen for a double tap.
+    if (points.length === 1) router.navigate(getPointHref(points[0].siteId, points[0].code));
   }, []);
 
   const Layout = site.type === 'museum' ? FloorPlan : SiteMap;

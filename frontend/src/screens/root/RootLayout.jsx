@@ -18,6 +18,10 @@ export function RootLayout() {
         animation: isMotionReduced ? 'fade' : 'default',
         contentStyle: { backgroundColor: colors.background },
       }}
-    />
+    >
+      <Stack.Screen name="(tabs)" />
+      {/* The slug identifies the route, so dismissTo never lands on the tabs of another site. */}
+      <Stack.Screen name="site/[slug]" dangerouslySingular />
+    </Stack>
   );
 }

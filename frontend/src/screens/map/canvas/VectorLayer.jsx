@@ -34,5 +34,5 @@ export function VectorLayer({ viewBox, size, scale, region, backgroundColor, chi
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'none' },
-  region: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left' },
+  region: { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' },
 });

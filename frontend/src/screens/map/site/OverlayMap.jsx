@@ -34,7 +34,7 @@ export function OverlayMap({ site, overlayUri, tracker, padding, ...canvasProps 
       <ZoomCanvas
         {...canvasProps}
         aspectRatio={width / height}
-        startsOnMarkers={hasImage && canvasProps.placements.length > 0}
+        startsOnMarkers={canvasProps.placements.length > 0}
         renderForeground={(view) => <DotLayer {...view} tracker={tracker} bounds={site.bounds} />}
         style={styles.canvas}
       >
