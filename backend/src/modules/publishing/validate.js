@@ -10,7 +10,7 @@ function measureLanguage({ site, details }, language) {
   const durations = details.points.flatMap((point) => point.audioDurationsSeconds[contentLanguage] ?? []);
   return {
     language,
-    textCount: details.points.filter((point) => point.texts.toJSON()[contentLanguage]).length,
+    textCount: details.points.filter((point) => point.texts[contentLanguage]).length,
     audioCount: durations.length,
     audioSeconds: durations.reduce((sum, duration) => sum + duration, 0),
     signVideoCount:

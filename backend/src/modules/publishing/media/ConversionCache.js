@@ -24,7 +24,7 @@ export class ConversionCache {
     if (this.#findSourceHash(file)) return;
     this.sourcesByPath.set(file.relativePath, {
       fingerprint: file.fingerprint,
-      md5: await hashFile(file.absolutePath),
+      md5: await hashFile(file),
     });
     this.hasChanges = true;
   }

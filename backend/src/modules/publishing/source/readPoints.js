@@ -1,7 +1,6 @@
 import { InputError } from '../../../common/errors.js';
 import { createUniquenessCheck, parseCode, parseEra, parseFraction } from './cellParsers.js';
 import { readPointPosition } from './coordinates.js';
-import { PackedJson } from './PackedJson.js';
 
 function findFloorId(text, floors) {
   // An unreadable floors table has its own problem, which would otherwise repeat for every point.
@@ -51,7 +50,7 @@ export function readPoints(rows, { site, floors, media }) {
       id,
       code,
       titles: row.readLanguages('title'),
-      texts: new PackedJson(row.readLanguages('text')),
+      texts: row.readLanguages('text'),
       era: row.read('era', parseEra),
       position: readPointPosition(row, site),
       planPosition: readPlanPosition(row, floors),
