@@ -3,7 +3,7 @@ import { INITIAL_CONTROL_STATE } from '../../dev/fakes/controlState';
 import { getPosition, renderMap } from '../support/mapSteps';
 import { press, pressTab } from '../support/renderApp';
 
-test('check 7: Nearby lists the point at 100 m and not the point at 300 m', async () => {
+test('acceptance check 7: Nearby lists the point at 100 m and not the point at 300 m', async () => {
   await renderMap();
 
   const list = within(await screen.findByTestId('nearby-list'));

@@ -20,7 +20,7 @@ async function openScannerInSiteA(options) {
   return app;
 }
 
-test('check 5: a code of another site prompts to switch, and confirming opens its point', async () => {
+test('acceptance check 5: a code of another site prompts to switch, and confirming opens its point', async () => {
   const app = await openScannerInSiteA();
 
   await scan(app, 'guide:siteb:5');
@@ -30,7 +30,7 @@ test('check 5: a code of another site prompts to switch, and confirming opens it
   expect(await findHeading('Theatre of B')).toBeOnTheScreen();
 });
 
-test('check 6: a denied camera is explained, and the Keypad button leads to the keypad', async () => {
+test('acceptance check 6: a denied camera is explained, and the Keypad button leads to the keypad', async () => {
   const app = await openScannerInSiteA({ controlState: withCamera('denied') });
 
   await screen.findByText(/The scanner needs the camera/);
