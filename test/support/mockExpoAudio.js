@@ -6,10 +6,15 @@ class MockAudioPlayer {
   pitchQuality = null;
   requestedRate = 1;
   isInterrupted = false;
+  hasAudioFocus = false;
   state = { isLoaded: false, isBuffering: false, playing: false, currentTime: 0, duration: 0, playbackRate: 1 };
 
   constructor(options) {
     this.options = options;
+  }
+
+  get playing() {
+    return this.state.playing && !this.state.isBuffering;
   }
 
   addListener(eventName, listener) {
@@ -24,12 +29,14 @@ class MockAudioPlayer {
 
   play() {
     if (this.isInterrupted) throw new Error('Session activation failed');
+    this.hasAudioFocus = true;
     this.modeAtPlay = audioSession.mode;
     Object.assign(this.state, { playing: true, playbackRate: this.requestedRate });
   }
 
   pause() {
     this.state.playing = false;
+    this.hasAudioFocus = false;
   }
 
   setPlaybackRate(rate, pitchQuality) {
@@ -56,7 +63,10 @@ class MockAudioPlayer {
 
   /** Changes the state and emits it. error and didJustFinish appear in this event only. */
   emit({ error = null, didJustFinish = false, ...changes } = {}) {
+    const wasPlaying = this.playing;
     Object.assign(this.state, changes);
+    // Android abandons audio focus whenever the sound stops.
+    if (wasPlaying && !this.playing) this.hasAudioFocus = false;
     this.emitEvent({ ...this.state, error, didJustFinish });
   }
 

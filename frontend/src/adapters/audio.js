@@ -12,6 +12,8 @@ export function createAudio() {
   const player = createAudioPlayer(null, { keepAudioSessionActive: true, updateInterval: UPDATE_INTERVAL_MS });
   const listeners = new Set();
   let isLockScreenActive = false;
+  let isModeSet = false;
+  let isAudible = false;
   let isPlayRequested = false;
   let isStarting = false;
   let pendingStartSeconds = null;
@@ -55,11 +57,18 @@ export function createAudio() {
     showOnLockScreen(metadata);
   }
 
+  // expo-video rewrites the shared iOS audio session. On Android, setting the mode also reroutes a call's sound.
+  async function applyAudioMode() {
+    if (isModeSet && Platform.OS !== 'ios') return;
+    await setAudioModeAsync(AUDIO_MODE);
+    isModeSet = true;
+  }
+
   async function play() {
     isPlayRequested = true;
     isStarting = true;
-    // expo-video rewrites the shared iOS audio session. A refused mode still leaves foreground playback.
-    await setAudioModeAsync(AUDIO_MODE).catch((error) => console.warn('Could not set the audio mode', error));
+    // A refused mode still leaves foreground playback.
+    await applyAudioMode().catch((error) => console.warn('Could not set the audio mode', error));
     try {
       if (isPlayRequested) player.play();
     } catch {
@@ -79,6 +88,14 @@ export function createAudio() {
     if (Platform.OS !== 'android') return;
     player.clearLockScreenControls();
     isLockScreenActive = false;
+  }
+
+  // Android abandons audio focus whenever the sound stops, even for a seek, and only play() requests it again.
+  function restoreAudioFocus(event) {
+    const wasAudible = isAudible;
+    isAudible = event.playing && !event.isBuffering;
+    // The event can be older than a pause, which player.playing already reflects.
+    if (isAudible && !wasAudible && player.playing) player.play();
   }
 
   /** Returns null for an event that says nothing about the current source. */
@@ -116,6 +133,7 @@ export function createAudio() {
   }
 
   player.addListener('playbackStatusUpdate', (event) => {
+    if (Platform.OS === 'android') restoreAudioFocus(event);
     const status = translateStatus(event);
     if (status) emitStatus(status);
   });

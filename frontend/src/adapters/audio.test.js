@@ -48,6 +48,17 @@ describe('the audio session', () => {
     });
   });
 
+  test('gets its mode only once on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await playTrack();
+    audio.pause();
+    setAudioModeAsync.mockClear();
+
+    await audio.play();
+
+    expect(setAudioModeAsync).not.toHaveBeenCalled();
+  });
+
   test('does not start when a pause arrives while the mode is being set', async () => {
     loadTrack();
 
@@ -65,6 +76,41 @@ describe('the audio session', () => {
     await playTrack();
 
     expect(player.state.playing).toBe(true);
+  });
+});
+
+describe('audio focus on Android', () => {
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await playTrack();
+  });
+
+  test('is held again after the buffering of a seek', () => {
+    player.emit({ isBuffering: true });
+
+    player.emit({ isBuffering: false });
+
+    expect(player.hasAudioFocus).toBe(true);
+  });
+
+  test('is held after Play on the lock screen', () => {
+    audio.pause();
+    player.emit();
+
+    player.emit({ playing: true });
+
+    expect(player.hasAudioFocus).toBe(true);
+  });
+
+  test('is not requested by an event that is older than a pause', () => {
+    player.emit({ isBuffering: true });
+    player.state.isBuffering = false;
+    const lateEvent = { ...player.state };
+    audio.pause();
+
+    player.emitEvent(lateEvent);
+
+    expect(player.hasAudioFocus).toBe(false);
   });
 });
 
