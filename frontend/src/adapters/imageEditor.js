@@ -4,24 +4,34 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const JPEG_QUALITY = 0.92;
 
-/** Re-encoding drops all metadata. The result, { uri, width, height }, is a temporary file. */
-async function saveAsJpeg(context) {
+async function renderImage(context) {
   try {
-    const image = await context.renderAsync();
-    try {
-      return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    } finally {
-      image.release();
-    }
+    return await context.renderAsync();
   } finally {
     context.release();
   }
 }
 
+/** Re-encoding drops all metadata. The result, { uri, width, height }, is a temporary file. */
+async function saveAsJpeg(context) {
+  const image = await renderImage(context);
+  try {
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  } finally {
+    image.release();
+  }
+}
+
+/** Both decoders apply the EXIF orientation. */
+function decodeImage(uri, maxSide) {
+  // Image.loadAsync always writes to the disk cache, where a visitor's photo would outlive its postcard.
+  if (uri.startsWith('file:')) return renderImage(ImageManipulator.manipulate(uri));
+  return Image.loadAsync({ uri }, { maxWidth: maxSide, maxHeight: maxSide });
+}
+
 /** An upright copy of a local or remote image, at most maxSide pixels on its longer side. */
 async function normalize(uri, maxSide) {
-  // expo-image applies the EXIF orientation and downsamples while decoding, so a 48-megapixel photo fits in memory.
-  const image = await Image.loadAsync({ uri }, { maxWidth: maxSide, maxHeight: maxSide });
+  const image = await decodeImage(uri, maxSide);
   try {
     const context = ImageManipulator.manipulate(image);
     const longerSide = image.width > image.height ? 'width' : 'height';
