@@ -23,6 +23,15 @@ async function publishUpdate(page, slug) {
   });
 }
 
+/** Deletes one downloaded audio file of slug from the simulated disk. */
+function removeAudioFile(page, slug) {
+  return page.evaluate(async (directory) => {
+    const { fileStorage } = window.devControls.adapters;
+    const fileName = (await fileStorage.listNames(directory)).find((name) => name.endsWith('.m4a'));
+    await fileStorage.remove(`${directory}/${fileName}`);
+  }, `sites/${slug}/files`);
+}
+
 /** Captures the open overview, then the site's badge on the site list. */
 async function captureOverviewAndBadge(app, state, expectedText) {
   await expect(app.getByText(expectedText)).toBeVisible();
@@ -64,6 +73,22 @@ test('overview while another site downloads', async ({ app, page }) => {
   await app.open(`/site/${ACROPOLIS}`);
   await app.press('Download');
   await captureOverviewAndBadge(app, 'queued', 'Starts after the current download.');
+});
+
+test('overview of a download that is requested offline', async ({ app }) => {
+  await app.open(`/site/${ACROPOLIS}`);
+  // The audio duration shows once the details are cached.
+  await expect(app.getByText(/^\d+\smin$/)).toBeVisible();
+  await app.control('setNetworkType', 'none');
+  await app.press('Download');
+  await captureOverviewAndBadge(app, 'waiting-for-connection', 'Starts as soon as you are online.');
+});
+
+test('overview of a site with a missing file', async ({ app, page }) => {
+  await app.download(ACROPOLIS);
+  await removeAudioFile(page, ACROPOLIS);
+  await page.reload();
+  await captureOverviewAndBadge(app, 'incomplete', 'Only the missing files will be downloaded.');
 });
 
 test('overview after failures', async ({ app, page }) => {
