@@ -7,11 +7,19 @@ import { fetchSegmentChunks } from './network';
 // Fails to load, as the URI of a missing file does on the phone.
 const MISSING_FILE_URI = 'blob:missing';
 
+// The app deletes segments at launch, so they need not outlive a reload.
+const isPersistent = (path) => !path.startsWith('segments/');
+
+function listParentDirectories(path) {
+  return [...path.matchAll(/\//g)].map(({ index }) => path.slice(0, index));
+}
+
 /** The phone's file storage in IndexedDB. Blob handles are kept in memory, because getUri is synchronous. */
 export async function createFakeFileStorage({ controls }) {
   const database = idb.createStore('meandros-files', 'files');
   const blobsByPath = new Map(await idb.entries(database));
   const urisByPath = new Map();
+  const directories = new Set([...blobsByPath.keys()].flatMap(listParentDirectories));
 
   function getBlob(path) {
     if (!blobsByPath.has(path)) throw new Error(`File ${path} does not exist`);
@@ -32,9 +40,10 @@ export async function createFakeFileStorage({ controls }) {
 
   async function storeFile(path, parts) {
     const blob = new Blob(parts, { type: mime.getType(path) ?? '' });
-    await idb.set(path, blob, database);
+    if (isPersistent(path)) await idb.set(path, blob, database);
     forgetFile(path);
     blobsByPath.set(path, blob);
+    listParentDirectories(path).forEach((directory) => directories.add(directory));
   }
 
   async function writeFile(path, parts, existingParts = []) {
@@ -43,11 +52,13 @@ export async function createFakeFileStorage({ controls }) {
   }
 
   async function removeFiles(paths) {
-    await idb.delMany(paths, database);
+    if (paths.some(isPersistent)) await idb.delMany(paths, database);
     paths.forEach(forgetFile);
   }
 
-  const listPaths = (directory) => [...blobsByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
+  function listPaths(directory) {
+    return directories.has(directory) ? [...blobsByPath.keys()].filter((path) => path.startsWith(`${directory}/`)) : [];
+  }
 
   return {
     getUri,

@@ -215,6 +215,32 @@ describe('with a download', () => {
     expect(existsSync(new URL(app.adapters.audio.state.uri))).toBe(true);
   });
 
+  test('the mini player retries a failed stream from the download', async () => {
+    const app = await renderApp({ sites: [site], url: '/site/delphi/points' });
+    await press(/^1 · /);
+    await screen.findByRole('button', { name: 'Pause' });
+    await press('Back');
+    await pressTab('Overview');
+    await downloadOpenSite();
+    await act(async () => app.adapters.audio.emit('error'));
+
+    await press('Play');
+
+    expect(app.adapters.audio.state).toMatchObject({ isPlaying: true, uri: expect.stringMatching(/^file:/) });
+  });
+
+  test('a download that finished while its site was closed is used at once', async () => {
+    const app = await renderApp({ sites: [site], url: '/site/delphi' });
+    await press(/^Download( ·|$)/);
+    await press('Back');
+    await screen.findByText('Offline');
+    await app.setControls({ networkType: 'none' });
+
+    await act(async () => router.push('/point/delphi/1'));
+
+    await waitFor(() => expect(app.adapters.audio.state.isPlaying).toBe(true));
+  });
+
   test('a downloaded point plays after a stream was cut off', async () => {
     const app = await renderApp({ sites: [site, buildSite({ slug: 'olympia' })], url: '/site/delphi' });
     await downloadOpenSite();

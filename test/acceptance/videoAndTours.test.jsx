@@ -46,6 +46,14 @@ describe('video', () => {
     expect(screen.getByTestId('video-surface').props).toMatchObject({ startSeconds: 7, shouldAutoplay: true });
   });
 
+  test('stays paused when its surface mounts again', async () => {
+    await playVideo();
+
+    await press('Pause video');
+
+    expect(screen.getByTestId('video-surface').props.shouldAutoplay).toBe(false);
+  });
+
   test('plays again on Retry after an error', async () => {
     await playVideo();
     reportVideo({ hasFailed: true });

@@ -1,5 +1,5 @@
 import { rmSync } from 'node:fs';
-import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../../frontend/src/AppProviders';
 import { createTestPhone } from './createTestPhone';
@@ -71,8 +71,9 @@ export async function press(name, role = 'button') {
   });
 }
 
-export function pressTab(name) {
-  return press(name, 'tab');
+export async function pressTab(name) {
+  const tab = within(await screen.findByTestId('tab-bar')).getByLabelText(name);
+  await act(async () => fireEvent.press(tab));
 }
 
 export async function typeCode(code) {

@@ -13,11 +13,12 @@ export function ConfirmationSheet({
   isDestructive,
   onConfirm,
   onCancel,
+  onClose = onCancel,
   children,
 }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onCancel}>
+    <Sheet title={title} onClose={onClose}>
       <Text color="textMuted">{message}</Text>
       {children}
       <View style={styles.actions}>

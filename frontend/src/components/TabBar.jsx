@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { colors, radii, shadows } from '../theme';
 import { Icon } from './Icon';
@@ -7,6 +7,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export const TAB_BAR_HEIGHT = 66;
+// iOS has no trait for the tab role, so VoiceOver would announce none.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const PADDING = 5;
 const CENTER_INDEX = 2;
 const SPRING_CONFIG = { duration: 300, dampingRatio: 0.8 };
@@ -21,12 +23,12 @@ export function TabBar({ items }) {
   }
 
   return (
-    <View role="tablist" onLayout={handleLayout} style={styles.bar}>
+    <View testID="tab-bar" role="tablist" onLayout={handleLayout} style={styles.bar}>
       {itemWidth > 0 && <SelectionIndicator index={selectedIndex} width={itemWidth} />}
       {items.map(({ icon, label, isSelected = false, onPress }, index) => (
         <Touchable
           key={icon}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={label}
           aria-selected={isSelected}
           onPress={onPress}

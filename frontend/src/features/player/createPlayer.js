@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { clamp } from '../../common/clamp';
 
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5];
 export const SKIP_SECONDS = 10;
@@ -67,7 +68,7 @@ export function createPlayer({ audio, history, preferences }) {
 
   /** Seeking in a track that is not loaded sets where it will start. */
   function seek(track, seconds) {
-    const positionSeconds = Math.min(Math.max(seconds, 0), track.durationSeconds);
+    const positionSeconds = clamp(seconds, 0, track.durationSeconds);
     history.savePosition(track.id, positionSeconds);
     if (store.getState().track?.id !== track.id) return;
     store.setState({ positionSeconds });

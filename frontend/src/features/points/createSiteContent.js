@@ -90,5 +90,12 @@ export function createSiteContent({ fileStorage, contentClient, downloads }) {
     return readSiteFile(slug, fileKey, store.getState()[slug].installedFileKeys);
   }
 
+  // A download can finish, or be deleted, while no screen of its site is open.
+  downloads.subscribe(({ installed }) => {
+    for (const { site, installedRecord } of [...latestRequests.values()]) {
+      if (installed[site.slug] !== installedRecord) load(installed[site.slug]?.site ?? site);
+    }
+  });
+
   return { ...store, load, readText };
 }

@@ -7,17 +7,16 @@ import { useSite } from '../downloads/useSite';
 
 /** Loads a site's details. Returns { site, status, details, retry }; site is undefined for an unknown slug. */
 export function useSiteContent(slug) {
-  const { siteContent, downloads } = useServices();
+  const { siteContent } = useServices();
   const site = useSite(slug);
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const installedRecord = useStore(downloads, (state) => state.installed[slug]);
   const entry = useStore(siteContent, (entries) => entries[slug]);
 
-  // A new installation or a new connection can change the result, so each loads again.
+  // A new connection repeats a load that failed.
   useEffect(() => {
     if (site && isFocused) siteContent.load(site);
-  }, [siteContent, site, installedRecord, isOnline, isFocused]);
+  }, [siteContent, site, isOnline, isFocused]);
 
   return { site, status: entry?.status ?? 'loading', details: entry?.details, retry: () => siteContent.load(site) };
 }

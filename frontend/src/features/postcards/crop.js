@@ -1,11 +1,10 @@
+import { clamp } from '../../common/clamp';
 import { POSTCARD_ASPECT_RATIO } from './postcardFormat';
 
 export const MAX_CROP_SCALE = 4;
 
 /** scale zooms the image, and the offsets move it by a fraction of the frame's width. */
 export const CENTERED_CROP = { scale: 1, offsetX: 0, offsetY: 0 };
-
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** The 3:2 rectangle that crop shows, in whole pixels and inside the image: the manipulator checks neither. */
 export function getCropRectangle(imageSize, { scale, offsetX, offsetY }) {

@@ -13,17 +13,17 @@ export function createTours({ keyValueStorage }) {
     store.update({ progressBySlug: { ...progressBySlug, [slug]: { ...progressBySlug[slug], ...changes } } });
   }
 
-  function end(slug) {
+  function leaveTour(slug) {
     const { [slug]: endedProgress, ...progressBySlug } = store.getState().progressBySlug;
     store.update({ progressBySlug });
   }
 
   return {
     ...store,
-    start: (slug, tourId) => updateProgress(slug, { tourId, currentCode: null, isFinished: false }),
-    visit: (slug, currentCode) => updateProgress(slug, { currentCode }),
-    finish: (slug) => updateProgress(slug, { isFinished: true }),
-    end,
+    startTour: (slug, tourId) => updateProgress(slug, { tourId, currentCode: null, isFinished: false }),
+    visitPoint: (slug, currentCode) => updateProgress(slug, { currentCode }),
+    finishTour: (slug) => updateProgress(slug, { isFinished: true }),
+    leaveTour,
     clear: () => store.update(store.getInitialState()),
   };
 }

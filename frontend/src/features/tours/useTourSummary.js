@@ -10,7 +10,7 @@ export function useTourSummary(tourPoints) {
   const { formatDuration } = useFormatters();
   const durationSeconds = getTotalDurationSeconds(tourPoints, useLanguage());
   return joinLabels(
-    t('tour.stops', { count: tourPoints.length }),
+    t('tour.point_count', { count: tourPoints.length }),
     durationSeconds > 0 && formatDuration(durationSeconds),
   );
 }

@@ -26,7 +26,7 @@ export function PointFooter({ point, details, activeTour }) {
   }
 
   function handleFinish() {
-    tours.finish(point.siteId);
+    tours.finishTour(point.siteId);
     router.dismissTo(getTourHref(point.siteId, activeTour.tour.id));
   }
 

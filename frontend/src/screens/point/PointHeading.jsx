@@ -32,7 +32,7 @@ export function PointHeading({ site, point, activeTour }) {
         {activeTour && (
           <Text variant="captionBold" color="accentText">
             {joinLabels(
-              t('tour.stop_position', {
+              t('tour.point_position', {
                 index: activeTour.tourPoints.indexOf(point) + 1,
                 total: activeTour.tourPoints.length,
               }),

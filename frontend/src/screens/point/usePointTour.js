@@ -9,7 +9,7 @@ export function usePointTour(point, details) {
   const isInTour = activeTour?.tourPoints.includes(point) ?? false;
 
   useEffect(() => {
-    if (isInTour) tours.visit(point.siteId, point.code);
+    if (isInTour) tours.visitPoint(point.siteId, point.code);
   }, [tours, isInTour, point]);
 
   return isInTour ? activeTour : null;

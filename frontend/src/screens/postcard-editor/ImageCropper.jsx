@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CropZoom } from 'react-native-zoom-toolkit';
+import { clamp } from '../../common/clamp';
 import { useAdapters } from '../../common/ServicesContext';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
@@ -33,7 +34,7 @@ export function ImageCropper({ source, crop, size, onChange }) {
   }
 
   function zoomBy(step) {
-    const scale = Math.min(Math.max(crop.scale + step, 1), MAX_CROP_SCALE);
+    const scale = clamp(crop.scale + step, 1, MAX_CROP_SCALE);
     onChange({ scale, offsetX: (crop.offsetX * scale) / crop.scale, offsetY: (crop.offsetY * scale) / crop.scale });
   }
 

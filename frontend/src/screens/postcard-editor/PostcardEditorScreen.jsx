@@ -67,6 +67,7 @@ function DraftGate({ site, details, point }) {
           confirmLabel={t('postcard_editor.start_new')}
           cancelLabel={t('postcards.continue')}
           onConfirm={startDraft}
+          onClose={goBack}
           onCancel={() => router.setParams({ slug: draft.siteId, code: draft.pointCode })}
         />
       )}

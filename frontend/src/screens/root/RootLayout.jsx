@@ -15,6 +15,8 @@ export function RootLayout() {
     <Stack
       screenOptions={{
         headerShown: false,
+        // From iOS 26 the default makes any rightward drag a Back, which competes with sliders and maps.
+        fullScreenGestureEnabled: false,
         animation: isMotionReduced ? 'fade' : 'default',
         contentStyle: { backgroundColor: colors.background },
       }}

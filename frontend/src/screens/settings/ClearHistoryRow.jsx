@@ -12,7 +12,8 @@ export function ClearHistoryRow() {
   const [status, setStatus] = useState('idle');
   const hint = status === 'cleared' ? t('settings.history_cleared') : null;
   useAnnouncement(hint);
-  useFocusEffect(useCallback(() => setStatus('idle'), []));
+  // The confirmation shows until the visitor leaves the screen.
+  useFocusEffect(useCallback(() => () => setStatus('idle'), []));
 
   function handleConfirm() {
     // A loaded track would save its position again.

@@ -5,6 +5,7 @@ import { useFormatters } from '../../common/useFormatters';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { getPackageSizeBytes } from '../../features/downloads/downloadRecord';
 import { getTotalDurationSeconds } from '../../features/points/pointRules';
 import { useLanguage } from '../../features/preferences/usePreference';
 import { spacing } from '../../theme';
@@ -16,7 +17,7 @@ export function SiteStats({ site, details }) {
   const { t } = useTranslation();
   const { formatBytes, formatMinutes, formatNumber } = useFormatters();
   const language = getContentLanguage(useLanguage());
-  const sizeBytes = site.packageSizeBytesByLanguage[language] ?? site.packageSizeBytes;
+  const sizeBytes = getPackageSizeBytes(site, language);
 
   return (
     <View style={styles.stats}>

@@ -40,7 +40,7 @@ export function TourActions({ progress, tourPoints, onOpen, onEnd }) {
     tourPoints.findIndex(({ code }) => code === progress.currentCode),
     0,
   );
-  const positionLabel = t('tour.stop_position', { index: currentIndex + 1, total: tourPoints.length });
+  const positionLabel = t('tour.point_position', { index: currentIndex + 1, total: tourPoints.length });
   return (
     <Card style={styles.card}>
       <Text variant="bodyBold">{positionLabel}</Text>

@@ -55,7 +55,7 @@ function Tour({ site, details, tour }) {
   const description = localize(tour.descriptions);
 
   function handleOpen(point) {
-    if (!isInProgress) tours.start(site.slug, tour.id);
+    if (!isInProgress) tours.startTour(site.slug, tour.id);
     router.push(getPointHref(site.slug, point.code));
   }
 
@@ -74,7 +74,7 @@ function Tour({ site, details, tour }) {
             progress={progress}
             tourPoints={tourPoints}
             onOpen={handleOpen}
-            onEnd={() => tours.end(site.slug)}
+            onEnd={() => tours.leaveTour(site.slug)}
           />
         </View>
         {tourPoints.map((point, index) => (

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { TabBar } from '../../../components/TabBar';
 import { colors, layout, spacing } from '../../../theme';
 import { useDockBottomMargin } from '../useDockHeight';
+import { usePlayer } from '../usePlayer';
 import { MiniPlayer } from './MiniPlayer';
 
 /** The floating tab bar with the mini player above it. */
 export function Dock({ items }) {
+  const track = usePlayer((state) => state.track);
   const bottomMargin = useDockBottomMargin();
   return (
     <View style={[styles.dock, { paddingBottom: bottomMargin }]}>
@@ -16,7 +18,7 @@ export function Dock({ items }) {
         style={styles.fade}
       />
       <View style={styles.column}>
-        <MiniPlayer />
+        {track && <MiniPlayer track={track} />}
         <TabBar items={items} />
       </View>
     </View>

@@ -9,20 +9,23 @@ import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, shadows, spacing } from '../../../theme';
+import { useFileUris } from '../../points/useFileUris';
 import { isActiveStatus } from '../createPlayer';
 import { MINI_PLAYER_HEIGHT } from '../useDockHeight';
 import { usePlayer, useTrackPosition } from '../usePlayer';
 
 const MAX_FONT_SCALE = 1.3;
 
-export function MiniPlayer() {
+export function MiniPlayer({ track }) {
   const { t } = useTranslation();
   const { player } = useServices();
-  const track = usePlayer((state) => state.track);
+  const { getMediaUri } = useFileUris(track.point.siteId);
   const status = usePlayer((state) => state.status);
-  if (!track) return null;
-
   const isActive = isActiveStatus(status);
+
+  // A streamed file can have been downloaded since the track was made.
+  const handlePlay = () => player.play({ ...track, uri: getMediaUri(track.fileKey) ?? track.uri });
+
   return (
     <View style={styles.player}>
       <Touchable
@@ -44,7 +47,7 @@ export function MiniPlayer() {
         iconSize={30}
         icon={isActive ? 'pause' : 'play'}
         label={isActive ? t('player.pause') : t('player.play')}
-        onPress={isActive ? player.pause : () => player.play(track)}
+        onPress={isActive ? player.pause : handlePlay}
       />
       <IconButton
         variant="plain"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from '../../../common/clamp';
 import { useFormatters } from '../../../common/useFormatters';
 import { Text } from '../../../components/Text';
 import { colors, layout, radii } from '../../../theme';
@@ -21,7 +22,7 @@ export function SeekBar({ positionSeconds, durationSeconds, onSeek }) {
   const shownSeconds = dragSeconds ?? positionSeconds;
   const percent = durationSeconds > 0 ? (100 * shownSeconds) / durationSeconds : 0;
 
-  const clampSeconds = (seconds) => Math.min(Math.max(seconds, 0), durationSeconds);
+  const clampSeconds = (seconds) => clamp(seconds, 0, durationSeconds);
   const getSecondsAt = ({ x }) => clampSeconds((x / width) * durationSeconds);
 
   const dragGesture = Gesture.Pan()

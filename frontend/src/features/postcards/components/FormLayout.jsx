@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
@@ -7,10 +8,25 @@ import { spacing } from '../../../theme';
 /** A header, scrolling content, and buttons that stay above the keyboard. actions holds the props of each Button. */
 export function FormLayout({ header, errorMessage, actions, children }) {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef(null);
+  const heightRef = useRef(0);
+
+  // The keyboard shrinks the content, whose text field comes last.
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.height < heightRef.current) scrollViewRef.current.scrollToEnd();
+    heightRef.current = layout.height;
+  }
+
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.fill}>
       {header}
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={handleLayout}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>

@@ -67,10 +67,10 @@ export function LanguagePicker({ onClose }) {
             />
           ))}
         </View>
-        <View style={styles.promise}>
+        <View style={styles.privacyNote}>
           <Icon name="shield-check-outline" size={18} color="textInverseMuted" />
-          <Text variant="caption" color="textInverseMuted" style={styles.promiseText}>
-            {t('language_picker.promise')}
+          <Text variant="caption" color="textInverseMuted" style={styles.privacyNoteText}>
+            {t('language_picker.privacy_note')}
           </Text>
         </View>
       </ScrollView>
@@ -89,13 +89,13 @@ const styles = StyleSheet.create({
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   nameText: { fontSize: 40, lineHeight: 48 },
   options: { ...layout.column, paddingHorizontal: spacing.page, flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  promise: {
+  privacyNote: {
     paddingTop: spacing.xl,
     paddingHorizontal: spacing.page,
     flexDirection: 'row',
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  promiseText: { flexShrink: 1 },
+  privacyNoteText: { flexShrink: 1 },
   back: { position: 'absolute', left: spacing.page },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from '../../../common/clamp';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { colors, radii, spacing } from '../../../theme';
@@ -12,7 +13,7 @@ export function ImageCarousel({ images, bottomInset, style }) {
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [pageIndex, setPageIndex] = useState(0);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const index = Math.min(Math.max(pageIndex, 0), images.length - 1);
+  const index = clamp(pageIndex, 0, images.length - 1);
 
   function handleLayout({ nativeEvent }) {
     if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);

@@ -23,6 +23,7 @@ export function VideoPlayer({ label, uri, posterUri, cues, isSignVideo = false, 
   const [areSubtitlesOn, setAreSubtitlesOn] = useState(true);
   const inlineSize = {
     width: '100%',
+    alignSelf: 'center',
     aspectRatio: 16 / 9,
     maxHeight: useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION,
   };

@@ -48,7 +48,8 @@ export function useVideoPlayback({ isSignVideo, onEnd }) {
   }
 
   function handleSurfaceChange({ hasEnded, ...changes }) {
-    updateState(changes);
+    // A surface that mounts again, in full screen or with a new URI, continues as this one was.
+    updateState('isPlaying' in changes ? { ...changes, shouldAutoplay: changes.isPlaying } : changes);
     if (!hasEnded) return;
     onEnd?.();
     if (!isSignVideo) {
@@ -57,7 +58,6 @@ export function useVideoPlayback({ isSignVideo, onEnd }) {
     }
   }
 
-  // The surface mounts again in its new position, and continues as it was.
   const setFullScreen = (isFullScreen) =>
     updateState({ isFullScreen, shouldAutoplay: state.isPlaying, isPlaying: false });
 
