@@ -16,8 +16,7 @@ export function createInstaller(dependencies) {
   const { timing, limits } = dependencies;
 
   const getInstalled = (slug) => storedDownloads.getState().installed[slug];
-  const planFiles = (slug, files) =>
-    planTransfer({ fileStorage, siteFiles, slug, installed: getInstalled(slug), files });
+  const planFiles = (slug, files) => planTransfer({ fileStorage, siteFiles, slug, files });
 
   function fetchCurrentPackage(slug, languages, signal) {
     const knownSites = [findSite(catalogue.getState(), slug), getInstalled(slug)?.site];

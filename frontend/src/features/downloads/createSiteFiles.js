@@ -55,10 +55,15 @@ export function createSiteFiles({ fileStorage, storedDownloads, getRetainedFiles
     return { fileKeys, isComplete: fileKeys.size === manifestKeys.length };
   }
 
+  /** Returns the Set of the installed package's file keys that are on disk, empty when slug is not installed. */
+  async function listInstalledKeys(slug) {
+    const installed = storedDownloads.getState().installed[slug];
+    return installed ? (await inspectPackage(installed)).fileKeys : new Set();
+  }
+
   /** Returns the total size of the files that a transfer has added to the site's directory. */
   async function measureStagedBytes(slug) {
-    const installed = storedDownloads.getState().installed[slug];
-    const installedKeys = installed ? (await inspectPackage(installed)).fileKeys : new Set();
+    const installedKeys = await listInstalledKeys(slug);
     const stagedKeys = (await listKeys(slug, FILES_DIRECTORY_NAME)).filter((key) => !installedKeys.has(key));
     const sizes = await Promise.all(stagedKeys.map((key) => fileStorage.getSize(getInstalledFilePath(slug, key))));
     return sizes.reduce((sum, sizeBytes) => sum + (sizeBytes ?? 0), 0);
@@ -93,6 +98,7 @@ export function createSiteFiles({ fileStorage, storedDownloads, getRetainedFiles
     runExclusive,
     writeManifest,
     inspectPackage,
+    listInstalledKeys,
     measureStagedBytes,
     cleanUp: (slug, transferKeys) => removeUnusedFiles(slug, transferKeys).catch(logCleanUpFailure),
     removeAllFiles: (slug) => fileStorage.remove(getSiteDirectory(slug)).catch(logCleanUpFailure),

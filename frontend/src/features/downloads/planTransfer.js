@@ -4,8 +4,8 @@ import { getInstalledFilePath, getPartialKey } from './installedPaths';
  * Compares files with the disk. Returns the files that the transfer adds to the installed package, each with
  * storedBytes, what an earlier run has fetched of it, and isVerified.
  */
-export async function planTransfer({ fileStorage, siteFiles, slug, installed, files }) {
-  const installedKeys = installed ? (await siteFiles.inspectPackage(installed)).fileKeys : new Set();
+export async function planTransfer({ fileStorage, siteFiles, slug, files }) {
+  const installedKeys = await siteFiles.listInstalledKeys(slug);
   const getSize = (key) => fileStorage.getSize(getInstalledFilePath(slug, key));
 
   async function inspectFile(file) {
