@@ -58,7 +58,7 @@ test('reports a repeated column', () =>
 test('reports a point far from a site that has no bounds', () =>
   assertProblem({ [POINTS]: 'code,title_en,lat,lon\n1,Temple,37.482,22.501' }, [POINTS, 2, 'lat'], /more than 25 km/));
 
-test('reports an unknown tour stop', () =>
+test('reports an unknown point in a tour', () =>
   assertProblem(
     { 'delphi/tours.csv': 'id,point_codes,name_en\nshort,1|7,Short' },
     ['delphi/tours.csv', 2, 'point_codes'],
@@ -127,7 +127,7 @@ test('creates no output directory for invalid spreadsheets', async () => {
 
 test('reports a sites.csv without sites', () => assertProblem({ 'sites.csv': SITES_HEADER }, ['sites.csv'], /no rows/));
 
-test('reports a tour without stops', () =>
+test('reports a tour without points', () =>
   assertProblem(
     { 'delphi/tours.csv': 'id,point_codes,name_en\nshort,|,Short' },
     ['delphi/tours.csv', 2, 'point_codes'],

@@ -1,3 +1,5 @@
+import { formatCount } from './format.js';
+
 /** An error that the editor can fix. The command line prints its message without a stack trace. */
 export class InputError extends Error {}
 
@@ -17,7 +19,7 @@ function compareProblems(first, second) {
 export class InvalidContentError extends InputError {
   constructor(problems) {
     const sortedProblems = problems.toSorted(compareProblems);
-    const summary = `Found ${problems.length} ${problems.length === 1 ? 'problem' : 'problems'}. Nothing was written.`;
+    const summary = `Found ${formatCount(problems.length, 'problem')}. Nothing was written.`;
     super([...sortedProblems.map(formatProblem), '', summary].join('\n'));
     this.problems = sortedProblems;
   }

@@ -2,6 +2,7 @@ import { CATALOGUE_PATH, getManifestPath, getSiteFilePath, LANGUAGES } from '@me
 import { readdir, rm, rmdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { InputError } from '../../common/errors.js';
+import { isIndexPath } from '../../common/publishedPaths.js';
 import { OutputDirectory } from './output/OutputDirectory.js';
 import { recordUnreferencedFiles } from './output/unreferencedFiles.js';
 import { withLock } from './output/withLock.js';
@@ -34,12 +35,10 @@ function listReferencedPaths(site, output) {
 async function deleteFile(filePath) {
   const { size } = await stat(filePath);
   await rm(filePath);
-  for (
-    let directory = path.dirname(filePath);
-    (await readdir(directory)).length === 0;
-    directory = path.dirname(directory)
-  ) {
+  let directory = path.dirname(filePath);
+  while ((await readdir(directory)).length === 0) {
     await rmdir(directory);
+    directory = path.dirname(directory);
   }
   return size;
 }
@@ -58,8 +57,7 @@ export async function prune({ outputDirectory, now = new Date() }) {
     const expiredPaths = unreferencedPaths.filter((filePath) => now - timesByPath[filePath] >= RETENTION_MS);
 
     // A withdrawn site's manifests go before the files that they list.
-    const isManifest = (filePath) => filePath.endsWith('manifest.json');
-    expiredPaths.sort((first, second) => isManifest(second) - isManifest(first));
+    expiredPaths.sort((first, second) => isIndexPath(second) - isIndexPath(first));
     let deletedBytes = 0;
     for (const filePath of expiredPaths) deletedBytes += await deleteFile(output.resolvePath(filePath));
 
