@@ -1,7 +1,6 @@
-/** Fakes of the capabilities that give no result: they only record what they were asked to do. */
+/** Fakes of the capabilities that give no result. deviceLog records the calls that tests assert on. */
 export function createFakeDevice({ controls }) {
-  const deviceLog = { announcements: [], hapticCount: 0, isAwake: false, isMapAwake: false, settingsOpenCount: 0 };
-  const countHaptic = () => (deviceLog.hapticCount += 1);
+  const deviceLog = { announcements: [], isAwake: false, isMapAwake: false, settingsOpenCount: 0 };
 
   return {
     deviceLog,
@@ -9,7 +8,7 @@ export function createFakeDevice({ controls }) {
       isScreenReaderEnabled: async () => controls.getState().isScreenReaderEnabled,
       announce: (message) => deviceLog.announcements.push(message),
     },
-    haptics: { playTick: countHaptic, playError: countHaptic },
+    haptics: { playTick: () => {}, playError: () => {} },
     keepAwake: {
       activate: async () => (deviceLog.isAwake = true),
       deactivate: async () => (deviceLog.isAwake = false),

@@ -8,6 +8,7 @@ import { createFakeLocation } from '../../dev/fakes/location';
 import { createFakeMap } from '../../dev/fakes/mapView';
 import { createFakeNetwork } from '../../dev/fakes/network';
 import { createFakeQrCamera } from '../../dev/fakes/qrCamera';
+import { createFakeAppState } from './fakeAppState';
 import { createFakeAudio } from './fakeAudio';
 import { createFakePostcardAdapters } from './fakePostcardAdapters';
 import { FakeVideoSurface } from './FakeVideoSurface';
@@ -19,14 +20,6 @@ export function createTestPhone({ contentUrl, controlState }) {
   const controls = createStore(() => ({ ...INITIAL_CONTROL_STATE, isAppActive: true, ...controlState }));
   const keyValueStorage = createMemoryKeyValueStorage();
   const rootDirectory = mkdtempSync(path.join(os.tmpdir(), 'meandros-phone-'));
-
-  const appState = {
-    isActive: () => controls.getState().isAppActive,
-    subscribe: (listener) =>
-      controls.subscribe((state, previousState) => {
-        if (state.isAppActive !== previousState.isAppActive) listener(state.isAppActive);
-      }),
-  };
 
   function createAdapters() {
     return {
@@ -42,7 +35,7 @@ export function createTestPhone({ contentUrl, controlState }) {
       ...createFakeMap({ controls }),
       audio: createFakeAudio(),
       VideoSurface: FakeVideoSurface,
-      appState,
+      appState: createFakeAppState({ controls }),
     };
   }
 

@@ -19,8 +19,5 @@ export function createMemoryKeyValueStorage(initialValuesByKey = {}) {
     async multiRemove(keys) {
       for (const key of keys) values.delete(key);
     },
-    async clear() {
-      values.clear();
-    },
   };
 }

@@ -3,12 +3,13 @@ import os from 'node:os';
 import path from 'node:path';
 import { createStore } from 'zustand/vanilla';
 import { createFakeNetwork } from '../../../dev/fakes/network';
+import { createFakeAppState } from '../fakeAppState';
 import { createMemoryKeyValueStorage } from '../memoryKeyValueStorage';
 import { createNodeFileStorage } from '../nodeFileStorage';
 
 const INITIAL_CONTROLS = { networkType: 'wifi', freeSpaceBytes: 8_000_000_000, isAppActive: true, isAwake: false };
 
-/** What outlives a process on a phone: its disk, its key-value storage and its surroundings in controls. */
+/** What outlives a process on a phone: its disk, its key-value storage and the simulated state in controls. */
 export function createDevice({ storedValuesByKey } = {}) {
   const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'meandros-device-'));
   const controls = createStore(() => INITIAL_CONTROLS);
@@ -21,13 +22,7 @@ export function createDevice({ storedValuesByKey } = {}) {
       activate: () => controls.setState({ isAwake: true }),
       deactivate: () => controls.setState({ isAwake: false }),
     },
-    appState: {
-      isActive: () => controls.getState().isAppActive,
-      subscribe: (listener) =>
-        controls.subscribe((state, previousState) => {
-          if (state.isAppActive !== previousState.isAppActive) listener();
-        }),
-    },
+    appState: createFakeAppState({ controls }),
   };
 
   /** Every file on the disk, as sorted paths relative to the root. */

@@ -21,11 +21,11 @@ const FAULTS = {
 /** Waits for requestCount more requests, or until nothing can make one. */
 function advance({ app }, { count: requestCount }) {
   const targetCount = app.server.requests.length + requestCount;
-  const isStill = () =>
+  const isIdle = () =>
     app.killSwitch.isKilled() ||
     !app.controls.getState().isAppActive ||
     app.downloads.getState().activeTransferId === null;
-  return waitUntil(() => app.server.requests.length >= targetCount || isStill());
+  return waitUntil(() => app.server.requests.length >= targetCount || isIdle());
 }
 
 async function deleteFileAndRelaunch({ app, history, lostPaths }, { slug, count }) {
@@ -52,7 +52,7 @@ const STEPS = {
   settle: { weight: 4, run: (context) => advance(context, { count: Infinity }) },
   publish: {
     weight: 4,
-    run: ({ app, history }, { slug, flag }) => app.server.publish(history.revise(slug), { prune: flag }),
+    run: ({ app, history }, { slug, prune }) => app.server.publish(history.revise(slug), { prune }),
   },
   addFault: {
     weight: 5,
@@ -60,8 +60,11 @@ const STEPS = {
       app.server.addFault(urlPart, FAULTS[fault], { count: faultCount }),
   },
   setNetworkType: { weight: 2, run: ({ app }, { networkType }) => app.controls.setState({ networkType }) },
-  setAppActive: { weight: 1, run: ({ app }, { flag }) => app.controls.setState({ isAppActive: flag }) },
-  setDiskFull: { weight: 1, run: ({ app }, { flag }) => app.controls.setState({ freeSpaceBytes: flag ? 0 : 1e9 }) },
+  setAppActive: { weight: 1, run: ({ app }, { isAppActive }) => app.controls.setState({ isAppActive }) },
+  setDiskFull: {
+    weight: 1,
+    run: ({ app }, { isDiskFull }) => app.controls.setState({ freeSpaceBytes: isDiskFull ? 0 : 1e9 }),
+  },
   killAfterWrites: { weight: 3, run: ({ app }, { count }) => app.killSwitch.killAfterWrites(count) },
   relaunch: { weight: 1, run: ({ app }) => app.relaunch() },
   deleteFileAndRelaunch: { weight: 1, run: deleteFileAndRelaunch },
@@ -76,7 +79,9 @@ export const stepArbitrary = fc.record({
   urlPart: fc.constantFrom('/files/', '/files/', '.m4a', 'manifest.json'),
   faultCount: fc.integer({ min: 1, max: 8 }),
   count: fc.integer({ min: 1, max: 40 }),
-  flag: fc.boolean(),
+  prune: fc.boolean(),
+  isAppActive: fc.boolean(),
+  isDiskFull: fc.boolean(),
 });
 
 /** context is { app, history, lostPaths }. A process that the step killed is launched again. */

@@ -33,7 +33,7 @@ function createHistory() {
   };
 }
 
-/** A ready site has every file. In any other state it lacks only files that a step deleted behind its back. */
+/** A ready site has every file. In any other state it lacks only files that a step deleted directly from the disk. */
 function assertPackagesAreWhole({ app, history, lostPaths }) {
   for (const { site, languages } of Object.values(app.downloads.getState().installed)) {
     const damagedKeys = findDamagedKeys(app.device, history.getVersion(site), languages);
