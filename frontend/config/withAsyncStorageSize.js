@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-// The default of 6 MB is below the catalogue's limit of 8 MB, and each download record holds its manifests.
+// The default of 6 MB is below the catalogue's limit of 8 MB, and each download record holds a copy of its site.
 const DATABASE_SIZE_MB = '256';
 
 /** Raises the size limit of async-storage's Android database. */
