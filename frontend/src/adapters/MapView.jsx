@@ -53,6 +53,7 @@ export function MapView({ ref, bounds, boundary, overlayUri, markers, padding, .
       <GoogleMap
         ref={mapRef}
         provider={PROVIDER_GOOGLE}
+        userInterfaceStyle="light"
         style={StyleSheet.absoluteFill}
         initialRegion={toRegion(bounds)}
         mapPadding={isReady ? padding : undefined}
@@ -103,9 +104,11 @@ const SymbolMarker = memo(function SymbolMarker({ lat, lon, label, symbol, zInde
       coordinate={toCoordinate({ lat, lon })}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
-      accessibilityLabel={label}
+      // Google's markers ignore accessibilityLabel. A screen reader reads the title, which a tap shows as a callout.
+      title={label}
       tracksViewChanges={isTracked}
       onPress={onPress}
+      onCalloutPress={onPress}
     >
       <View collapsable={false} onLayout={() => setTimeout(() => setIsTracked(false), RASTERIZATION_DELAY_MS)}>
         {symbol}

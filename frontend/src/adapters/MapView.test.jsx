@@ -20,7 +20,7 @@ function renderMap(props) {
     <MapView
       bounds={[38, 22, 38.5, 23]}
       boundary={[[38, 22]]}
-      markers={[{ key: '5', lat: 38.1, lon: 22.2, symbol: <Text>5</Text> }]}
+      markers={[{ key: '5', lat: 38.1, lon: 22.2, label: '5 · Parthenon', symbol: <Text>5</Text> }]}
       padding={{ top: 0, right: 0, bottom: 0, left: 0 }}
       {...props}
     />,
@@ -43,6 +43,16 @@ test('opens the Google provider on the bounds', () => {
     provider: 'google',
     initialRegion: { latitude: 38.25, longitude: 22.5, latitudeDelta: 0.5, longitudeDelta: 1 },
   });
+});
+
+test('stays light when the system is dark', () => {
+  expect(renderMap().props.userInterfaceStyle).toBe('light');
+});
+
+test('gives a marker its label as the title that screen readers read', () => {
+  fireEvent(renderMap(), 'mapReady');
+
+  expect(findAll('Marker')[0].props.title).toBe('5 · Parthenon');
 });
 
 test('adds the boundary only once the map is ready', () => {
