@@ -1,10 +1,10 @@
+import { clamp } from '../../common/clamp';
 import { getSeparationScale, MARKER_SIZE } from './clusters';
 
 export const MAX_SCALE = 6;
+export const ZOOM_FACTOR = 2;
 const FOCUS_SCALE = 2;
 const MAX_OVERVIEW_SCALE = 2.5;
-
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 // A transform is { scale, translateX, translateY } around the centre of a drawing of the given size.
 function centerOn({ x, y }, scale, size) {
@@ -15,6 +15,17 @@ function centerOn({ x, y }, scale, size) {
 export function getFocusTransform(target, placements, size) {
   const scale = target.point ? getSeparationScale(target, placements, size) : FOCUS_SCALE;
   return centerOn(target, clamp(scale, FOCUS_SCALE, MAX_SCALE), size);
+}
+
+/** Zooms in by ZOOM_FACTOR. What lies under the tap ({ x, y } in the viewport) stays under it. */
+export function getDoubleTapTransform({ scale, translateX, translateY }, tap, viewportSize) {
+  const newScale = Math.min(scale * ZOOM_FACTOR, MAX_SCALE);
+  const zoomAround = (offset, translation) => offset + ((translation - offset) * newScale) / scale;
+  return {
+    scale: newScale,
+    translateX: zoomAround(tap.x - viewportSize.width / 2, translateX),
+    translateY: zoomAround(tap.y - viewportSize.height / 2, translateY),
+  };
 }
 
 /** The closest view that holds the markers of all placements. */

@@ -1,4 +1,4 @@
-import { getFocusTransform, getVisibleRegion, MAX_SCALE } from './viewport';
+import { getDoubleTapTransform, getFocusTransform, getVisibleRegion, MAX_SCALE } from './viewport';
 
 const SIZE = { width: 400, height: 200 };
 
@@ -18,4 +18,18 @@ test('focusing one of two points on the same spot stops at the largest scale', (
   const placements = [1, 2].map((point) => ({ point, x: 0.5, y: 0.5 }));
 
   expect(getFocusTransform(placements[0], placements, SIZE).scale).toBe(MAX_SCALE);
+});
+
+test('a double tap keeps the tapped position under the finger', () => {
+  const topLeftCorner = { x: 0, y: 0 };
+
+  const transform = getDoubleTapTransform({ scale: 1, translateX: 0, translateY: 0 }, topLeftCorner, SIZE);
+
+  expect(getVisibleRegion(transform, SIZE, SIZE, 0)).toEqual({ x: 0, y: 0, width: 0.5, height: 0.5 });
+});
+
+test('a double tap at the largest scale moves nothing', () => {
+  const transform = { scale: MAX_SCALE, translateX: 30, translateY: -20 };
+
+  expect(getDoubleTapTransform(transform, { x: 10, y: 10 }, SIZE)).toEqual(transform);
 });

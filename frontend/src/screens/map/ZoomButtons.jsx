@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { ZOOM_FACTOR } from '../../features/map/viewport';
 import { colors, radii, shadows } from '../../theme';
-
-const ZOOM_FACTOR = 2;
 
 /** viewRef holds the map or plan, which has zoomBy(factor). */
 export function ZoomButtons({ viewRef, style }) {

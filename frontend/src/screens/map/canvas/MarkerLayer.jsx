@@ -13,7 +13,6 @@ const HIT_SLOP = (layout.touchTarget - MARKER_SIZE) / 2;
 /** Covers the drawing and half a marker around it, so a marker's corner has the offset of its point in the drawing. */
 export const MarkerLayer = memo(function MarkerLayer({ placements, size, scale, liveScale, highlights, onPress }) {
   const markers = useMarkers(placements, { width: size.width * scale, height: size.height * scale }, highlights);
-  const fixedSizeStyle = useFixedSizeStyle(liveScale);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
@@ -23,7 +22,7 @@ export const MarkerLayer = memo(function MarkerLayer({ placements, size, scale, 
           marker={marker}
           left={marker.x * size.width}
           top={marker.y * size.height}
-          style={fixedSizeStyle}
+          liveScale={liveScale}
           onPress={onPress}
         />
       ))}
@@ -35,13 +34,15 @@ export const MarkerLayer = memo(function MarkerLayer({ placements, size, scale, 
 function areMarkerPropsEqual(previous, next) {
   return (
     previous.marker.signature === next.marker.signature &&
-    ['left', 'top', 'style', 'onPress'].every((name) => previous[name] === next[name])
+    ['left', 'top', 'liveScale', 'onPress'].every((name) => previous[name] === next[name])
   );
 }
 
-const Marker = memo(function Marker({ marker: { points, label, appearance }, left, top, style, onPress }) {
+const Marker = memo(function Marker({ marker: { points, label, appearance }, left, top, liveScale, onPress }) {
+  // With a shared animated style, each marker that mounts would update all the others.
+  const fixedSizeStyle = useFixedSizeStyle(liveScale);
   return (
-    <Animated.View style={[styles.marker, { left, top }, style]}>
+    <Animated.View style={[styles.marker, { left, top }, fixedSizeStyle]}>
       <Touchable
         aria-label={label}
         aria-current={appearance.isRequested}

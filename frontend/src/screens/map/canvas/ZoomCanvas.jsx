@@ -1,5 +1,6 @@
 import { useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { MARKER_SIZE } from '../../../features/map/clusters';
 import { getVisibleRegion, MAX_SCALE } from '../../../features/map/viewport';
@@ -44,7 +45,7 @@ function MeasuredCanvas({ ref, viewportSize, aspectRatio, placements, focus, sta
   const isMeasured =
     Math.abs(settledZoom.childWidth - size.width - 2 * PADDING) < 2 &&
     Math.abs(settledZoom.containerHeight - height) < 2;
-  const { zoomRef, zoomBy, markMoved } = useCanvasMovement({
+  const { zoomRef, zoomBy, zoomInAt, markMoved } = useCanvasMovement({
     size,
     viewportSize,
     placements,
@@ -60,39 +61,47 @@ function MeasuredCanvas({ ref, viewportSize, aspectRatio, placements, focus, sta
     startPan();
   }
 
+  // ResumableZoom's own double tap always goes to maxScale.
+  const doubleTap = Gesture.Tap().numberOfTaps(2).runOnJS(true).onStart(zoomInAt);
+
   const { scale } = settledZoom;
   const view = { size, scale, liveScale, region: getVisibleRegion(settledZoom, size, viewportSize, REGION_MARGIN) };
   return (
-    <ResumableZoom
-      ref={zoomRef}
-      extendGestures
-      maxScale={MAX_SCALE}
-      scaleMode="clamp"
-      onUpdate={handleUpdate}
-      onPanStart={handlePanStart}
-      onPanEnd={endPan}
-      onPinchStart={markMoved}
-      onDoubleTapStart={markMoved}
-    >
-      <View style={styles.padding}>
-        <View testID="drawing" style={size}>
-          {children(view)}
-        </View>
-        <MarkerLayer
-          placements={placements}
-          size={size}
-          scale={scale}
-          liveScale={liveScale}
-          highlights={highlights}
-          onPress={handlePress}
-        />
-        <View style={styles.foreground}>{renderForeground?.(view)}</View>
+    <GestureDetector gesture={doubleTap}>
+      <View collapsable={false} style={styles.viewport}>
+        <ResumableZoom
+          ref={zoomRef}
+          extendGestures
+          tapsEnabled={false}
+          maxScale={MAX_SCALE}
+          scaleMode="clamp"
+          onUpdate={handleUpdate}
+          onPanStart={handlePanStart}
+          onPanEnd={endPan}
+          onPinchStart={markMoved}
+        >
+          <View style={styles.padding}>
+            <View testID="drawing" style={size}>
+              {children(view)}
+            </View>
+            <MarkerLayer
+              placements={placements}
+              size={size}
+              scale={scale}
+              liveScale={liveScale}
+              highlights={highlights}
+              onPress={handlePress}
+            />
+            <View style={styles.foreground}>{renderForeground?.(view)}</View>
+          </View>
+        </ResumableZoom>
       </View>
-    </ResumableZoom>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   padding: { padding: PADDING },
   foreground: { position: 'absolute', inset: PADDING, pointerEvents: 'none' },
 });

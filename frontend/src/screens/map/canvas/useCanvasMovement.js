@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
-import { getFocusTransform, getOverviewTransform } from '../../../features/map/viewport';
+import { getDoubleTapTransform, getFocusTransform, getOverviewTransform } from '../../../features/map/viewport';
 
 /**
  * Moves the ResumableZoom in zoomRef once to each new focus. With startsOnMarkers it frames the markers, at any
@@ -36,5 +36,10 @@ export function useCanvasMovement({ size, viewportSize, placements, focus, start
     zoomRef.current.zoom(zoomRef.current.getState().scale * factor);
   }
 
-  return { zoomRef, zoomBy, markMoved };
+  function zoomInAt(tap) {
+    markMoved();
+    zoomRef.current.setTransformState(getDoubleTapTransform(zoomRef.current.getState(), tap, viewportSize));
+  }
+
+  return { zoomRef, zoomBy, zoomInAt, markMoved };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { shallow } from 'zustand/shallow';
@@ -17,10 +17,9 @@ export function useSettledZoom() {
 
   const scheduleSettle = useCallback((zoom) => {
     clearTimeout(timerRef.current);
-    timerRef.current = setTimeout(
-      () => setSettledZoom((previousZoom) => (shallow(previousZoom, zoom) ? previousZoom : zoom)),
-      SETTLE_DELAY_MS,
-    );
+    const settle = () => setSettledZoom((previousZoom) => (shallow(previousZoom, zoom) ? previousZoom : zoom));
+    // A zoom can split clusters into a hundred new markers, which a transition renders in short tasks.
+    timerRef.current = setTimeout(() => startTransition(settle), SETTLE_DELAY_MS);
   }, []);
 
   const handleUpdate = useCallback(
