@@ -1,5 +1,6 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { INITIAL_CONTROL_STATE } from '../../dev/fakes/controlState';
+import { buildSite } from '../fixtures';
 import { getPosition, renderMap } from '../support/mapSteps';
 import { press, pressTab } from '../support/renderApp';
 
@@ -10,6 +11,12 @@ test('acceptance check 7: Nearby lists the point at 100 m and not the point at 3
 
   expect(await list.findByRole('button', { name: /^3 · Point 3 · 100 m/ })).toBeOnTheScreen();
   expect(list.queryByText('Point 4')).toBeNull();
+});
+
+test('a site whose points have no coordinates says so instead of locating the visitor', async () => {
+  await renderMap({ sites: [buildSite({ slug: 'delphi', points: [{ code: 1, lat: undefined, lon: undefined }] })] });
+
+  expect(await screen.findByText('This site’s points are not on the map yet')).toBeOnTheScreen();
 });
 
 describe('location', () => {

@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { findNearbyPoints, NEARBY_RADIUS_METERS } from '../../../features/map/distances';
 import { useDockHeight } from '../../../features/player/useDockHeight';
 import { useTrackFactory } from '../../../features/player/usePlayer';
+import { hasCoordinates } from '../../../features/points/pointRules';
 import { useLanguage } from '../../../features/preferences/usePreference';
 import { spacing } from '../../../theme';
 import { MapPointRow } from '../MapPointRow';
@@ -37,7 +38,9 @@ export function NearbySheet({ site, details, tracker, highlights, onOpenPoints, 
           </Text>
         )}
       </View>
-      {offersAudio && <ProximityAutoplaySwitch site={site} details={details} tracker={tracker} />}
+      {offersAudio && details.points.some(hasCoordinates) && (
+        <ProximityAutoplaySwitch site={site} details={details} tracker={tracker} />
+      )}
     </View>
   );
 

@@ -8,6 +8,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { isInsideBounds } from '../../../features/map/bounds';
 import { findNearbyPoints, getDistanceMeters, NEARBY_RADIUS_METERS } from '../../../features/map/distances';
+import { hasCoordinates } from '../../../features/points/pointRules';
 import { useLocalize } from '../../../features/preferences/usePreference';
 import { spacing } from '../../../theme';
 
@@ -24,6 +25,9 @@ export function NearbyStatus({ site, points, status, position, onRetry }) {
   const { openSettings } = useAdapters();
   const { formatDistance } = useFormatters();
   const localize = useLocalize();
+
+  if (!points.some(hasCoordinates))
+    return <Message icon="map-marker-off-outline" title={t('nearby.unmapped')} hint={t('plan.alternatives')} />;
 
   if (status !== 'precise') {
     const retryAction = { label: t('common.retry'), onPress: onRetry };
@@ -54,13 +58,10 @@ export function NearbyStatus({ site, points, status, position, onRetry }) {
     <Message
       icon="walk"
       title={t('nearby.empty', { distance: formatDistance(NEARBY_RADIUS_METERS) })}
-      hint={
-        nearest &&
-        t('nearby.empty_hint', {
-          title: localize(nearest.point.titles),
-          distance: formatDistance(nearest.distanceMeters),
-        })
-      }
+      hint={t('nearby.empty_hint', {
+        title: localize(nearest.point.titles),
+        distance: formatDistance(nearest.distanceMeters),
+      })}
     />
   );
 }

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Polygon } from 'react-native-svg';
+import { clamp } from '../../../common/clamp';
 import { Notice } from '../../../components/Notice';
 import { useIsOnline } from '../../../features/catalogue/useIsOnline';
 import { getBoundary, getBoundsSizeMeters, projectToBounds } from '../../../features/map/bounds';
@@ -10,6 +11,8 @@ import { VectorLayer } from '../canvas/VectorLayer';
 import { ZoomCanvas } from '../canvas/ZoomCanvas';
 import { AccuracyLayer, DotLayer } from './PositionLayers';
 import { useOverlayFailure } from './useOverlayFailure';
+
+const BOUNDARY_WIDTH = 1.5;
 
 /** The map that needs no tiles: the site's overlay image fitted to its bounds, or else its boundary alone. */
 export function OverlayMap({ site, overlayUri, tracker, padding, ...canvasProps }) {
@@ -62,16 +65,18 @@ export function OverlayMap({ site, overlayUri, tracker, padding, ...canvasProps 
 
 function BoundaryLayer({ site, view, isFilled }) {
   const { width, height } = view.size;
+  // The Svg clips a stroke on its edge, where the bounds of a site without a boundary lie.
+  const toOffset = (fraction, length) => clamp(fraction * length, BOUNDARY_WIDTH, length - BOUNDARY_WIDTH);
   const vertices = getBoundary(site)
     .map(([lat, lon]) => projectToBounds({ lat, lon }, site.bounds))
-    .map(({ x, y }) => `${x * width},${y * height}`);
+    .map(({ x, y }) => `${toOffset(x, width)},${toOffset(y, height)}`);
   return (
     <VectorLayer {...view} viewBox={[0, 0, width, height]} backgroundColor={isFilled ? colors.mapGround : undefined}>
       <Polygon
         points={vertices.join(' ')}
         fill={isFilled ? colors.accentContainer : 'none'}
         stroke={colors.accentText}
-        strokeWidth={1.5 / view.scale}
+        strokeWidth={BOUNDARY_WIDTH / view.scale}
         strokeDasharray={[6 / view.scale, 4 / view.scale]}
         strokeLinejoin="round"
       />
