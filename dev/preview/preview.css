@@ -1,3 +1,8 @@
+/* A phone keeps the layout of a covered screen. With display: none its list would measure 0 and mount every row. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 body.framed > div[style*='safe-area-inset'] {
   padding-top: 50px !important;
   padding-bottom: 30px !important;

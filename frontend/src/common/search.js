@@ -1,5 +1,5 @@
 /** Folds case, accents, final sigma and apostrophes. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase().replace(/ς/g, 'σ').replace(/’/g, "'").trim();
 }
 

@@ -30,10 +30,7 @@ export function HeroLayout({ title, background, toolbarButtons, bottomInset, foo
   const toolbarHeight = useToolbarHeight();
   const opaqueOffset = Math.max(useHeroHeight() - toolbarHeight - FADE_DISTANCE, FADE_DISTANCE);
   const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
-    // A covered screen has no size and reports an offset of 0.
-    if (layoutMeasurement.height > 0) scrollOffset.set(contentOffset.y);
-  });
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), [opaqueOffset - FADE_DISTANCE, opaqueOffset], [0, 1], 'clamp'),
   }));

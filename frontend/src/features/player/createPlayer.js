@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { clamp } from '../../common/clamp';
 
-export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5];
+const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5];
 export const SKIP_SECONDS = 10;
 const PLAYED_FRACTION = 0.9;
 const SAVE_INTERVAL_SECONDS = 5;
