@@ -55,5 +55,7 @@ export const test = baseTest.extend({
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     await provide(createApp(page));
+    // A route handler can still be running when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 });

@@ -32,9 +32,7 @@ export function MapPointRow({ point, distanceMeters, highlights, isLast, trailin
       >
         <CodeBadge code={point.code} isHighlighted={point === (highlights.requestedPoint ?? highlights.currentPoint)} />
         <View style={styles.labels}>
-          <Text variant="rowTitle" maxFontSizeMultiplier={1.5}>
-            {title}
-          </Text>
+          <Text variant="rowTitle">{title}</Text>
           <View style={styles.captionLine}>
             {isPlayed && <Icon name="check" size={16} color="success" />}
             <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5} style={styles.labels}>

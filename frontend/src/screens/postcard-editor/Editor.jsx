@@ -71,6 +71,7 @@ export function Editor({ draft, details, point }) {
         stepIndex={draft.stepIndex}
         errorMessage={failedName && t(`postcards.${failedName}_failed`)}
         actions={actions}
+        hasTextField={stepName === 'caption'}
       >
         {stepName === 'image' ? (
           <ImageStep draft={draft} details={details} point={point} width={cardWidth} run={run} />

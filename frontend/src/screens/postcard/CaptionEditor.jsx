@@ -43,6 +43,7 @@ export function CaptionEditor({ postcard, onClose }) {
     <Screen>
       <PostcardRenderer ref={rendererRef} />
       <FormLayout
+        hasTextField
         header={<ScreenHeader title={t('postcards.edit_caption')} onBack={handleBack} />}
         errorMessage={failedName && t('postcards.save_failed')}
         actions={[{ icon: 'check', label: t('postcards.save'), isBusy: runningName !== null, onPress: handleSave }]}

@@ -30,7 +30,7 @@ function Section({ icon, title, text }) {
     <Card style={styles.section}>
       <View style={styles.titleLine}>
         <IconTile icon={icon} />
-        <Text variant="rowTitle" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Text variant="rowTitle" role="heading" style={styles.title}>
           {title}
         </Text>
       </View>

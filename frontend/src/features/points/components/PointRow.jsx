@@ -42,9 +42,7 @@ export const PointRow = memo(function PointRow({
       <Touchable aria-label={label} onPress={() => onPress(point)} style={[styles.row, !isLast && styles.divider]}>
         <PointThumbnail point={point} details={details} size={60} />
         <View style={styles.labels}>
-          <Text variant="rowTitle" maxFontSizeMultiplier={1.5}>
-            {title}
-          </Text>
+          <Text variant="rowTitle">{title}</Text>
           <View style={styles.captionLine}>
             {isPlayed && <Icon name="check" size={16} color="success" />}
             {isFavourite && <Icon name="heart" size={14} color="danger" />}

@@ -6,14 +6,14 @@ import { Notice } from '../../../components/Notice';
 import { spacing } from '../../../theme';
 
 /** A header, scrolling content, and buttons that stay above the keyboard. actions holds the props of each Button. */
-export function FormLayout({ header, errorMessage, actions, children }) {
+export function FormLayout({ header, errorMessage, actions, hasTextField, children }) {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef(null);
   const heightRef = useRef(0);
 
   // The keyboard shrinks the content, whose text field comes last.
   function handleLayout({ nativeEvent: { layout } }) {
-    if (layout.height < heightRef.current) scrollViewRef.current.scrollToEnd();
+    if (hasTextField && layout.height < heightRef.current) scrollViewRef.current.scrollToEnd();
     heightRef.current = layout.height;
   }
 
