@@ -13,6 +13,9 @@ import { spacing } from '../../theme';
 import { PostcardTile, TILE_MARGIN } from './PostcardTile';
 import { SampleCards } from './SampleCards';
 
+// Each tile decodes a full-size card, so fewer are prepared off screen than the default.
+const DRAW_DISTANCE = 40;
+
 export function PostcardsScreen() {
   const { t } = useTranslation();
   const postcards = usePostcards((state) => state.postcards);
@@ -40,6 +43,7 @@ export function PostcardsScreen() {
       <FlashList
         data={postcards}
         numColumns={2}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(postcard) => postcard.id}
         renderItem={({ item }) => <PostcardTile postcard={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
