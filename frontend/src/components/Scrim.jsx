@@ -7,7 +7,7 @@ export function Scrim({ style, children }) {
   return (
     <LinearGradient
       colors={[colors.surfaceInverseTransparent, colors.scrimLight, colors.scrimStrong]}
-      locations={[0, 0.38, 1]}
+      locations={[0, 0.34, 1]}
       style={[styles.scrim, style]}
     >
       {children}
@@ -16,5 +16,5 @@ export function Scrim({ style, children }) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { paddingTop: 48, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: 2 },
+  scrim: { paddingTop: 32, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: 2 },
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CENTERED_CROP, getCropRectangle } from './crop';
 
 test('takes the middle of a portrait image', () => {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ContentImage } from '../../../components/ContentImage';
 import { Notice } from '../../../components/Notice';
 import { Touchable } from '../../../components/Touchable';
-import { spacing } from '../../../theme';
+import { colors, spacing } from '../../../theme';
 
 export function CarouselPage({ image, width, onPress }) {
   const { t } = useTranslation();
@@ -36,8 +36,9 @@ export function CarouselPage({ image, width, onPress }) {
       <ContentImage
         uri={image.uri}
         placeholder={image.placeholder}
+        portraitFit="contain"
         onError={() => setHasFailed(true)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.image]}
       />
     </Touchable>
   );
@@ -45,5 +46,6 @@ export function CarouselPage({ image, width, onPress }) {
 
 const styles = StyleSheet.create({
   page: { height: '100%' },
+  image: { backgroundColor: colors.surfaceInverse },
   failure: { paddingTop: 2 * spacing.xl, paddingHorizontal: spacing.page, justifyContent: 'center' },
 });
