@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@meandros/frontend/config/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
