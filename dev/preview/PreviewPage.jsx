@@ -25,7 +25,7 @@ export function PreviewPage() {
   return (
     <main className="preview">
       <div className="phone">
-        <iframe ref={frameRef} title="Meandros" src={window.location.href} allow="autoplay; web-share" />
+        <iframe ref={frameRef} title="Meandros" src={window.location.href} allow="autoplay" />
         <div className="phone-island" />
         <div className="phone-home-bar" />
       </div>

@@ -20,7 +20,7 @@ body.framed * {
   color: #2c2010;
   background: #e4dacb;
   font:
-    15px/1.4 system-ui,
+    14px/1.4 system-ui,
     sans-serif;
 }
 .phone {
@@ -60,7 +60,7 @@ body.framed * {
   background: #8a7d6e;
 }
 .panel {
-  width: 420px;
+  flex: 0 1 560px;
   max-height: calc(100vh - 32px);
   overflow: auto;
   box-sizing: border-box;
@@ -80,7 +80,7 @@ body.framed * {
 }
 .field {
   display: grid;
-  grid-template-columns: 100px 1fr;
+  grid-template-columns: 120px 1fr;
   align-items: baseline;
   padding: 10px 0;
   border-top: 1px solid #e5ded5;
