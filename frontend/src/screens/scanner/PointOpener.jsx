@@ -3,19 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinLabels } from '../../common/joinLabels';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { ContentImage } from '../../components/ContentImage';
 import { Text } from '../../components/Text';
 import { useDownloadRecord } from '../../features/downloads/useDownloadRecord';
-import { useFileUris } from '../../features/points/useFileUris';
+import { SiteThumbnail } from '../../features/points/components/SiteThumbnail';
 import { useLocalize } from '../../features/preferences/usePreference';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { useRootStack } from './useRootStack';
 
 /** Opens point as soon as it mounts, or asks first when openSlug is another site. */
 export function PointOpener({ site, point, openSlug, onCancel }) {
   const { t } = useTranslation();
   const { openPoint } = useRootStack();
-  const { getImageUri } = useFileUris(site.slug);
   const { isInstalled } = useDownloadRecord(site.slug);
   const name = useLocalize()(site.names);
   const isOtherSite = openSlug !== undefined && openSlug !== site.slug;
@@ -36,11 +34,7 @@ export function PointOpener({ site, point, openSlug, onCancel }) {
       onCancel={onCancel}
     >
       <View style={styles.site}>
-        <ContentImage
-          uri={getImageUri(site.coverThumbnailKey)}
-          placeholder={site.coverPlaceholder}
-          style={styles.image}
-        />
+        <SiteThumbnail site={site} size={60} />
         <View style={styles.labels}>
           <Text variant="rowTitle">{name}</Text>
           <Text variant="caption" color="textMuted">
@@ -57,6 +51,5 @@ export function PointOpener({ site, point, openSlug, onCancel }) {
 
 const styles = StyleSheet.create({
   site: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  image: { width: 60, height: 60, borderRadius: radii.thumbnail },
   labels: { flex: 1 },
 });

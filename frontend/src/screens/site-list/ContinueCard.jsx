@@ -2,25 +2,19 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getSiteHref } from '../../common/navigation';
-import { ContentImage } from '../../components/ContentImage';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useFileUris } from '../../features/points/useFileUris';
+import { SiteThumbnail } from '../../features/points/components/SiteThumbnail';
 import { useLocalize } from '../../features/preferences/usePreference';
 import { colors, radii, shadows, spacing } from '../../theme';
 
 export function ContinueCard({ site, style }) {
   const { t } = useTranslation();
   const localize = useLocalize();
-  const { getImageUri } = useFileUris(site.slug);
   return (
     <Touchable onPress={() => router.push(getSiteHref(site.slug))} style={[styles.card, style]}>
-      <ContentImage
-        uri={getImageUri(site.coverThumbnailKey)}
-        placeholder={site.coverPlaceholder}
-        style={styles.image}
-      />
+      <SiteThumbnail site={site} size={52} />
       <View style={styles.labels}>
         <Text variant="captionBold" color="accentText">
           {t('site_list.continue')}
@@ -43,6 +37,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.card,
   },
-  image: { width: 52, height: 52, borderRadius: radii.thumbnail },
   labels: { flex: 1 },
 });
