@@ -4,7 +4,6 @@ import { joinLabels } from '../../common/joinLabels';
 import { getSiteHref } from '../../common/navigation';
 import { useFormatters } from '../../common/useFormatters';
 import { Card } from '../../components/Card';
-import { ContentImage } from '../../components/ContentImage';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -12,9 +11,9 @@ import { DownloadProgress } from '../../features/downloads/components/DownloadPr
 import { RemoveDownloadButton } from '../../features/downloads/components/RemoveDownloadButton';
 import { hasProgressBar } from '../../features/downloads/downloadRecord';
 import { useDownloadStatus } from '../../features/downloads/useDownloadStatus';
-import { useFileUris } from '../../features/points/useFileUris';
+import { SiteThumbnail } from '../../features/points/components/SiteThumbnail';
 import { useLocalize } from '../../features/preferences/usePreference';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { RowAction } from './RowAction';
 
 const THUMBNAIL_SIZE = 72;
@@ -24,7 +23,6 @@ const MIN_THUMBNAIL_WINDOW_WIDTH = 350;
 export function DownloadRow({ site, onDelete }) {
   const { slug } = site;
   const name = useLocalize()(site.names);
-  const { getImageUri } = useFileUris(slug);
   const { record, status, icon, color, title, hint, action } = useDownloadStatus(slug);
   const { formatBytes } = useFormatters();
   const size = formatBytes(record.isInstalled ? record.installedBytes : record.bytesTotal);
@@ -42,13 +40,7 @@ export function DownloadRow({ site, onDelete }) {
           onPress={() => router.push(getSiteHref(slug))}
           style={[styles.link, !hasThumbnail && styles.textOnly]}
         >
-          {hasThumbnail && (
-            <ContentImage
-              uri={getImageUri(site.coverThumbnailKey)}
-              placeholder={site.coverPlaceholder}
-              style={styles.thumbnail}
-            />
-          )}
+          {hasThumbnail && <SiteThumbnail site={site} size={THUMBNAIL_SIZE} />}
           <View style={styles.summary}>
             <Text variant="rowTitle">{name}</Text>
             {hasProgressBar(record) ? (
@@ -90,7 +82,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   textOnly: { paddingLeft: spacing.lg },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
   summary: { flex: 1, gap: 2 },
   status: { flexDirection: 'row', gap: spacing.xs },
   statusText: { flexShrink: 1 },
