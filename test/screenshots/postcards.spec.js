@@ -47,6 +47,19 @@ test('postcard editor problems', async ({ app }) => {
   await app.captureState('editor-discard');
 });
 
+test('unfinished draft', async ({ app }) => {
+  await openEditor(app);
+  await composePostcard(app, { caption: 'Wish you were here' });
+
+  await app.open('/postcards');
+  await expect(app.getByText(/unfinished postcard/)).toBeVisible();
+  await app.captureState('postcards-unfinished-draft');
+
+  await app.open('/postcard/new?slug=delphi&code=5');
+  await expect(app.getByText('Start a new postcard?')).toBeVisible();
+  await app.captureState('editor-replace-draft');
+});
+
 test('no postcards', async ({ app }) => {
   await app.open('/postcards');
   await expect(app.getByText('Make your first postcard from any point')).toBeVisible();

@@ -6,8 +6,11 @@ import { useServices } from '../../common/ServicesContext';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { MessageScreen } from '../../components/MessageScreen';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { SiteContentGate } from '../../features/points/components/SiteContentGate';
+import { PostcardPreview } from '../../features/postcards/components/PostcardPreview';
 import { useAction } from '../../features/postcards/useAction';
+import { useCardWidth } from '../../features/postcards/useCardWidth';
 import { usePostcards } from '../../features/postcards/usePostcards';
 import { useLocalize } from '../../features/preferences/usePreference';
 import { Editor } from './Editor';
@@ -38,6 +41,7 @@ function DraftGate({ site, details, point }) {
   const { postcards } = useServices();
   const localize = useLocalize();
   const draft = usePostcards((state) => state.draft);
+  const cardWidth = useCardWidth();
   const { run, failedName } = useAction();
   const isOwnDraft = draft?.siteId === site.id && draft.pointId === point.id;
   const startDraft = () => run('start', () => postcards.startDraft(point, localize(site.names)));
@@ -59,6 +63,8 @@ function DraftGate({ site, details, point }) {
 
   return (
     <Screen>
+      <ScreenHeader />
+      {draft?.imageUri && <PostcardPreview card={draft} width={cardWidth} />}
       {draft?.hasChanges && (
         <ConfirmationSheet
           isDestructive
