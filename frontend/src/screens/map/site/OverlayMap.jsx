@@ -18,7 +18,7 @@ const BOUNDARY_WIDTH = 1.5;
 export function OverlayMap({ site, overlayUri, tracker, padding, ...canvasProps }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [hasFailed, setHasFailed] = useOverlayFailure(overlayUri, isOnline);
+  const { hasFailed, attemptCount, retry, markFailed } = useOverlayFailure(overlayUri, isOnline);
   const hasImage = Boolean(overlayUri) && !hasFailed;
   const { width, height } = getBoundsSizeMeters(site.bounds);
 
@@ -29,7 +29,7 @@ export function OverlayMap({ site, overlayUri, tracker, padding, ...canvasProps 
           <Notice
             icon="cloud-off-outline"
             message={isOnline ? t('map.overlay_error') : t('map.overlay_offline')}
-            action={isOnline ? { label: t('common.retry'), onPress: () => setHasFailed(false) } : undefined}
+            action={isOnline ? { label: t('common.retry'), onPress: retry } : undefined}
             style={[layout.column, shadows.card]}
           />
         </View>
@@ -45,12 +45,13 @@ export function OverlayMap({ site, overlayUri, tracker, padding, ...canvasProps 
           <>
             {hasImage && (
               <Image
+                key={attemptCount}
                 aria-hidden
                 accessibilityLabel=""
                 source={{ uri: overlayUri }}
                 contentFit="fill"
                 allowDownscaling={false}
-                onError={() => setHasFailed(true)}
+                onError={markFailed}
                 style={[StyleSheet.absoluteFill, styles.image]}
               />
             )}

@@ -1,13 +1,19 @@
 import { useState } from 'react';
 
-/** Returns [hasFailed, setHasFailed] of the overlay image. A download or a change of connection is a new attempt. */
+/**
+ * Tracks the failure of the overlay image, which a download or a change of connection retries.
+ * Use attemptCount as the image's key: a failure that is retried before it renders would otherwise load nothing.
+ */
 export function useOverlayFailure(overlayUri, isOnline) {
-  const [hasFailed, setHasFailed] = useState(false);
-  const [attempt, setAttempt] = useState({ overlayUri, isOnline });
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [failure, setFailure] = useState(null);
 
-  if (attempt.overlayUri !== overlayUri || attempt.isOnline !== isOnline) {
-    setAttempt({ overlayUri, isOnline });
-    setHasFailed(false);
+  function retry() {
+    setFailure(null);
+    setAttemptCount(attemptCount + 1);
   }
-  return [hasFailed, setHasFailed];
+
+  if (failure && (failure.overlayUri !== overlayUri || failure.isOnline !== isOnline)) retry();
+
+  return { hasFailed: failure !== null, attemptCount, retry, markFailed: () => setFailure({ overlayUri, isOnline }) };
 }
